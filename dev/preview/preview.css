@@ -1,0 +1,29 @@
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* The phone links these fonts natively, under the same family names. */
+@font-face {
+  font-family: 'Poppins-Regular';
+  src: url('../../src/assets/fonts/Poppins-Regular.ttf');
+}
+@font-face {
+  font-family: 'Poppins-Medium';
+  src: url('../../src/assets/fonts/Poppins-Medium.ttf');
+}
+@font-face {
+  font-family: 'Poppins-SemiBold';
+  src: url('../../src/assets/fonts/Poppins-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Poppins-Bold';
+  src: url('../../src/assets/fonts/Poppins-Bold.ttf');
+}

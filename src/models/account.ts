@@ -1,0 +1,2 @@
+export type Role = 'athlete' | 'parent' | 'coach';
+export type Level = 'rookie' | 'varsity' | 'elite' | 'pro';

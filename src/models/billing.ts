@@ -1,0 +1,8 @@
+export interface Plan {
+  id: string;
+}
+export interface Entitlement {
+  source: 'trial' | 'store' | 'club';
+  active: boolean;
+  expiresAt: string | null;
+}

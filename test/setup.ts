@@ -1,0 +1,12 @@
+import {setUpTests} from 'react-native-reanimated';
+import '../translations/i18n';
+
+setUpTests();
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

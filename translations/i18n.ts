@@ -1,0 +1,18 @@
+// Hermes lacks Intl.PluralRules, which i18next needs for keys with a count.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  // React Native renders strings as text, so HTML escaping would show up as entities.
+  interpolation: {escapeValue: false},
+});
