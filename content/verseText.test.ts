@@ -4,6 +4,7 @@ describe('balanceQuotationMarks', () => {
   it.each([
     ['keeps paired marks', 'He said, “Say, ‘Go.’”', 'He said, “Say, ‘Go.’”'],
     ['keeps apostrophes', 'Don’t drop Moses’ staff.', 'Don’t drop Moses’ staff.'],
+    ['keeps the marks of a quoted word', 'Let ‘Yes’ be enough.', 'Let ‘Yes’ be enough.'],
     ['removes an unpaired leading mark', '“Come here.', 'Come here.'],
     ['removes unpaired trailing marks', 'Come here.’ ”', 'Come here.'],
     ['closes an inner quotation', 'He said, “Come here.', 'He said, “Come here.”'],

@@ -5,8 +5,8 @@ interface QuotationMark {
 
 const COUNTERPARTS: Record<string, string> = { '“': '”', '”': '“', '‘': '’', '’': '‘' };
 
-// U+2019 is also the apostrophe. It closes a quotation only where no letter precedes it.
-const QUOTATION_MARK_PATTERN = /[“”‘]|(?<!\p{L})’/gu;
+// U+2019 after a letter counts as an apostrophe, so a quoted word (‘Yes’) is skipped whole.
+const QUOTATION_MARK_PATTERN = /[“”]|‘(?!\p{L}+’(?!\p{L}))|(?<!\p{L})’/gu;
 
 function isOpeningMark({ character }: QuotationMark): boolean {
   return character === '“' || character === '‘';
