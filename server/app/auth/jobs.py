@@ -1,0 +1,12 @@
+from sqlalchemy import delete
+
+from app.auth.models import SignInCode
+from app.context import AppContext
+from app.rate_limits.models import RateLimitCounter
+
+
+async def delete_expired_rows(context: AppContext) -> None:
+    now = context.services.clock.get_now()
+    for model in (SignInCode, RateLimitCounter):
+        async with context.session_factory.begin() as db:
+            await db.execute(delete(model).where(model.expires_at <= now))

@@ -1,0 +1,112 @@
+"""One throwaway database and one running app per test run. Each test starts with empty tables."""
+
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, text
+from sqlalchemy.orm import Session
+
+from app.database import Base, parse_database_url
+from app.main import create_app
+from app.records.models.sync import SyncEpoch
+from app.settings import Settings
+from dev import databases
+from dev.fakes import create_fake_services
+from tests.factories import UserFactory
+from tests.support import NOW, FrozenClock
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    name = f"fivefold_test_{uuid4().hex}"
+    try:
+        databases.create_database_if_missing(name)
+    except databases.DatabaseSetupError as error:
+        pytest.exit(str(error), returncode=1)
+    try:
+        url = databases.build_database_url(name)
+        databases.migrate_database(url)
+        yield url
+    finally:
+        databases.drop_database(name)
+
+
+@pytest.fixture(scope="session")
+def settings(database_url):
+    return Settings(database_url=database_url, secret_key="t" * 32, scheduler_enabled=False)
+
+
+@pytest.fixture(scope="session")
+def sync_engine(database_url):
+    url = parse_database_url(database_url)
+    engine = create_engine(url, isolation_level="AUTOCOMMIT", pool_pre_ping=True)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def running_client(settings):
+    with TestClient(create_app(settings, create_fake_services(FrozenClock()))) as client:
+        yield client
+
+
+@pytest.fixture
+def db(sync_engine):
+    """A synchronous session for arranging and inspecting rows. Each statement commits."""
+    tables = [table for table in Base.metadata.sorted_tables if table is not SyncEpoch.__table__]
+    with Session(sync_engine) as session:
+        session.execute(text(";".join(f"DELETE FROM {table.name}" for table in reversed(tables))))
+        yield session
+
+
+@pytest.fixture
+def client(running_client, db):
+    """An anonymous HTTP client, with the fakes reset and the clock stopped at `NOW`."""
+    services = running_client.app.state.context.services
+    services.clock.set_now(NOW)
+    for sender in (services.mailer, services.push_sender):
+        sender.sent.clear()
+        sender.is_failing = False
+    return running_client
+
+
+@pytest.fixture
+def context(client):
+    return client.app.state.context
+
+
+@pytest.fixture
+def clock(context):
+    return context.services.clock
+
+
+@pytest.fixture
+def mailer(context):
+    return context.services.mailer
+
+
+@pytest.fixture
+def push_sender(context):
+    return context.services.push_sender
+
+
+@pytest.fixture
+def run_in_transaction(client, context):
+    """Call `function(db, **arguments)` on the app's event loop, and commit."""
+
+    async def call_and_commit(function, arguments):
+        async with context.session_factory.begin() as db:
+            return await function(db, **arguments)
+
+    return lambda function, **arguments: client.portal.call(call_and_commit, function, arguments)
+
+
+@pytest.fixture
+def users(client, context, run_in_transaction):
+    return UserFactory(client, context, run_in_transaction)
+
+
+@pytest.fixture
+def athlete(users):
+    return users.create_athlete()
