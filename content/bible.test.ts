@@ -1,4 +1,4 @@
-import { findPassage } from './bible';
+import {findPassage} from './bible';
 
 describe('findPassage', () => {
   it('finds a verse in a numbered book', () => {

@@ -1,7 +1,6 @@
-import { existsSync, readFileSync } from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-
-import { parseReference } from './reference';
+import {parseReference} from './reference';
 
 /** One element of a book file. Layout markers and headers have no verseNumber. */
 interface Segment {
@@ -40,7 +39,7 @@ export function findPassage(verseRef: string): string | null {
   if (!reference) {
     return null;
   }
-  const { book, chapter, verseNumbers } = reference;
+  const {book, chapter, verseNumbers} = reference;
   const verses = verseNumbers.map(verseNumber => getVerseText(book, chapter, verseNumber));
   return verses.includes('') ? null : verses.join(' ');
 }

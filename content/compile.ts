@@ -1,8 +1,8 @@
-import type { z } from 'zod';
-
-import { findPassage } from './bible';
-import { findDuplicateErrors, type Occurrence } from './duplicates';
-import { expandReference } from './reference';
+import type {z} from 'zod';
+import {findPassage} from './bible';
+import {findMissingMonthDays} from './calendar';
+import {findDuplicateErrors, type Occurrence} from './duplicates';
+import {expandReference} from './reference';
 import {
   type AreaPrompts,
   areaPromptsSchema,
@@ -12,8 +12,8 @@ import {
   verseSchema,
   weekSchema,
 } from './schema';
-import type { SourceFile, Sources } from './sources';
-import { balanceQuotationMarks } from './verseText';
+import type {SourceFile, Sources} from './sources';
+import {balanceQuotationMarks} from './verseText';
 
 interface LocatedDay {
   location: string;
@@ -61,28 +61,28 @@ function compileWeek(file: SourceFile, errors: string[]): LocatedDay[] {
     if (!day || !verse) {
       return [];
     }
-    return [{ location, day: { ...day, theme: week.theme, verse, quoteAuthor: null } }];
+    return [{location, day: {...day, theme: week.theme, verse, quoteAuthor: null}}];
   });
 }
 
-function listDayOccurrences({ location, day }: LocatedDay): Occurrence[] {
+function listDayOccurrences({location, day}: LocatedDay): Occurrence[] {
   return [
-    ...expandReference(day.verseRef).map(value => ({ location, field: 'verseRef', value })),
-    ...UNIQUE_FIELDS.map(field => ({ location, field, value: day[field] })),
+    ...expandReference(day.verseRef).map(value => ({location, field: 'verseRef', value})),
+    ...UNIQUE_FIELDS.map(field => ({location, field, value: day[field]})),
   ];
 }
 
 function listAreaPromptOccurrences(areaPrompts: AreaPrompts, fileName: string): Occurrence[] {
   return Object.entries(areaPrompts).flatMap(([area, prompts]) =>
-    prompts.map(value => ({ location: `${fileName}, ${area}`, field: 'prompt', value })),
+    prompts.map(value => ({location: `${fileName}, ${area}`, field: 'prompt', value})),
   );
 }
 
 /** Validates sources and joins the verse text. Throws one Error that lists a problem per line. */
-export function compileContent({ weekFiles, areaPromptsFile }: Sources): Content {
+export function compileContent({weekFiles, areaPromptsFile}: Sources): Content {
   const errors: string[] = [];
   const locatedDays = weekFiles.flatMap(file => compileWeek(file, errors));
-  const { name, json } = areaPromptsFile;
+  const {name, json} = areaPromptsFile;
   const areaPrompts = parseValue(areaPromptsSchema, json, name, errors);
   errors.push(
     ...findDuplicateErrors([
@@ -93,5 +93,11 @@ export function compileContent({ weekFiles, areaPromptsFile }: Sources): Content
   if (!areaPrompts || errors.length > 0) {
     throw new Error(errors.join('\n'));
   }
-  return { days: locatedDays.map(({ day }) => day), areaPrompts };
+  const days = locatedDays.map(({day}) => day);
+  // Checked last, because an invalid day would also be reported as missing.
+  const missingMonthDays = findMissingMonthDays(days.map(day => day.monthDay));
+  if (missingMonthDays.length > 0) {
+    throw new Error(`days/: no entry for monthDay ${missingMonthDays.join(', ')}`);
+  }
+  return {days, areaPrompts};
 }

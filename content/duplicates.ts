@@ -12,7 +12,7 @@ function normalizeText(text: string): string {
 export function findDuplicateErrors(occurrences: Occurrence[]): string[] {
   const firstLocations = new Map<string, string>();
   const errors: string[] = [];
-  for (const { location, field, value } of occurrences) {
+  for (const {location, field, value} of occurrences) {
     const key = `${field}:${normalizeText(value)}`;
     const firstLocation = firstLocations.get(key);
     if (firstLocation) {

@@ -21,7 +21,7 @@ export function parseReference(verseRef: string): Reference | null {
   return {
     book,
     chapter: Number(chapter),
-    verseNumbers: Array.from({ length: verseCount }, (_, index) => Number(rangeStart) + index),
+    verseNumbers: Array.from({length: verseCount}, (_, index) => Number(rangeStart) + index),
   };
 }
 
@@ -31,6 +31,6 @@ export function expandReference(verseRef: string): string[] {
   if (!reference) {
     return [];
   }
-  const { book, chapter, verseNumbers } = reference;
+  const {book, chapter, verseNumbers} = reference;
   return verseNumbers.map(verseNumber => `${book} ${chapter}:${verseNumber}`);
 }

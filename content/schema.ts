@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import {z} from 'zod';
+import {MONTH_DAYS} from './calendar';
+import {isWholeSentences} from './verseText';
 
-import { isWholeSentences } from './verseText';
-
-/** Limits in code points. They keep the Morning Start card readable on a small phone. */
-export const MAX_LENGTHS = {
+/** Limits in code points. They keep Morning Start short enough for a small phone. */
+const MAX_LENGTHS = {
   theme: 30,
   verse: 280,
   message: 320,
@@ -33,16 +33,13 @@ export const weekSchema = z.strictObject({
   theme: createTextSchema(MAX_LENGTHS.theme),
   // Days are parsed one at a time so that each error can name its monthDay.
   days: z
-    .array(z.looseObject({ monthDay: z.string() }))
+    .array(z.looseObject({monthDay: z.string()}))
     .min(1)
     .max(7),
 });
 
 export const daySchema = z.strictObject({
-  // 2000 is a leap year, so "02-29" is valid.
-  monthDay: z
-    .string()
-    .refine(monthDay => z.iso.date().safeParse(`2000-${monthDay}`).success, 'expected MM-DD'),
+  monthDay: z.enum(MONTH_DAYS, 'expected a calendar day as MM-DD'),
   verseRef: z.string(),
   message: createTextSchema(MAX_LENGTHS.message),
   prayer: createTextSchema(MAX_LENGTHS.prayer),

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 export interface SourceFile {
@@ -15,7 +15,7 @@ export interface Sources {
 function readSourceFile(contentDirectory: string, name: string): SourceFile {
   const text = readFileSync(path.join(contentDirectory, name), 'utf8');
   try {
-    return { name, json: JSON.parse(text) };
+    return {name, json: JSON.parse(text)};
   } catch (error) {
     throw new Error(`${name}: ${String(error)}`);
   }

@@ -1,4 +1,4 @@
-import { balanceQuotationMarks, isWholeSentences } from './verseText';
+import {balanceQuotationMarks, isWholeSentences} from './verseText';
 
 describe('balanceQuotationMarks', () => {
   it.each([

@@ -3,19 +3,19 @@ interface QuotationMark {
   index: number;
 }
 
-const COUNTERPARTS: Record<string, string> = { '“': '”', '”': '“', '‘': '’', '’': '‘' };
+const COUNTERPARTS: Record<string, string> = {'“': '”', '”': '“', '‘': '’', '’': '‘'};
 
 // U+2019 after a letter counts as an apostrophe, so a quoted word (‘Yes’) is skipped whole.
 const QUOTATION_MARK_PATTERN = /[“”]|‘(?!\p{L}+’(?!\p{L}))|(?<!\p{L})’/gu;
 
-function isOpeningMark({ character }: QuotationMark): boolean {
+function isOpeningMark({character}: QuotationMark): boolean {
   return character === '“' || character === '‘';
 }
 
 function findUnpairedMarks(text: string): QuotationMark[] {
   const unpairedMarks: QuotationMark[] = [];
   for (const match of text.matchAll(QUOTATION_MARK_PATTERN)) {
-    const mark = { character: match[0], index: match.index };
+    const mark = {character: match[0], index: match.index};
     const previousMark = unpairedMarks[unpairedMarks.length - 1];
     if (!isOpeningMark(mark) && previousMark?.character === COUNTERPARTS[mark.character]) {
       unpairedMarks.pop();
