@@ -1,0 +1,67 @@
+import {clsx} from 'clsx';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {IconButton} from './IconButton';
+
+const TONES = {
+  info: {backgroundClass: 'bg-accent-soft', icon: 'info', color: 'accent'},
+  success: {backgroundClass: 'bg-success-soft', icon: 'success', color: 'success'},
+  warning: {backgroundClass: 'bg-warning-soft', icon: 'warning', color: 'warning'},
+  error: {backgroundClass: 'bg-error-soft', icon: 'warning', color: 'error'},
+  offline: {backgroundClass: 'bg-track', icon: 'offline', color: 'secondary'},
+} as const;
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  action?: {label: string; onPress: () => void};
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  onDismiss,
+}: BannerProps): ReactElement {
+  const {t} = useTranslation();
+  const {backgroundClass, icon: defaultIcon, color} = TONES[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={clsx('flex-row items-start gap-3 rounded-2xl px-4 py-3', backgroundClass)}>
+      <Icon name={icon ?? defaultIcon} color={color} isFilled />
+      <View className="flex-1 items-start">
+        {title ? <AppText variant="label">{title}</AppText> : null}
+        <AppText>{message}</AppText>
+        {action && (
+          <Pressable
+            role="button"
+            onPress={action.onPress}
+            className="-mb-2.5 min-h-11 min-w-11 justify-center active:opacity-60">
+            <AppText variant="label" className="underline">
+              {action.label}
+            </AppText>
+          </Pressable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('common.dismiss')}
+          onPress={onDismiss}
+          className="-m-3"
+        />
+      )}
+    </View>
+  );
+}

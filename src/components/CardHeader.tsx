@@ -1,0 +1,43 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import type {FillName} from '../theme/colors';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+
+interface CardHeaderProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: FillName;
+  /** Short secondary text at the end, such as "4 of 5". */
+  detail?: string;
+  trailing?: ReactNode;
+}
+
+export function CardHeader({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  detail,
+  trailing,
+}: CardHeaderProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      {icon && <IconTile icon={icon} color={iconColor} />}
+      <View className="flex-1">
+        <AppText variant="heading" isHeading>
+          {title}
+        </AppText>
+        {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
+      </View>
+      {detail ? (
+        <AppText tone="secondary" className="max-w-[40%] text-right">
+          {detail}
+        </AppText>
+      ) : null}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {ColorName} from '../theme/colors';
+import {AppText} from './AppText';
+import {SegmentedRing} from './SegmentedRing';
+
+interface ScoreRingProps {
+  /** From 0 to 100, or null when there is no score. */
+  score: number | null;
+  /** The text summary. Omit it inside a control whose own label states the score. */
+  label?: string;
+  size?: number;
+  strokeWidth?: number;
+  color?: ColorName;
+  /** Takes the place of the score in the centre. */
+  children?: ReactNode;
+}
+
+export function ScoreRing({
+  score,
+  label,
+  size = 48,
+  strokeWidth = Math.round(size / 10),
+  color = 'score',
+  children,
+}: ScoreRingProps): ReactElement {
+  return (
+    <SegmentedRing
+      segments={[{weight: 1, progress: (score ?? 0) / 100, color}]}
+      {...{label, size, strokeWidth}}>
+      {children ?? (
+        <AppText variant={size >= 72 ? 'subtitle' : 'label'} maxFontSizeMultiplier={1.2}>
+          {score ?? '–'}
+        </AppText>
+      )}
+    </SegmentedRing>
+  );
+}

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface StepperProps {
+  /** Names the buttons: "Increase <label>" and "Decrease <label>". */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  minimum?: number;
+  maximum: number;
+  step?: number;
+  /** The value as shown, such as "7.5 h". */
+  valueText?: string;
+  isDisabled?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  onChange,
+  minimum = 0,
+  maximum,
+  step = 1,
+  valueText = String(value),
+  isDisabled = false,
+}: StepperProps): ReactElement {
+  const {t} = useTranslation();
+
+  function changeBy(delta: number): void {
+    // Rounding removes floating-point residue from fractional steps.
+    const nextValue = Number((value + delta).toFixed(6));
+    onChange(Math.min(maximum, Math.max(minimum, nextValue)));
+  }
+
+  return (
+    <View className="flex-row items-center gap-1">
+      <IconButton
+        icon="minus"
+        variant="tonal"
+        label={t('common.decrease', {label})}
+        isDisabled={isDisabled || value <= minimum}
+        onPress={() => changeBy(-step)}
+      />
+      <AppText variant="heading" aria-live="polite" className="min-w-14 text-center">
+        {valueText}
+      </AppText>
+      <IconButton
+        icon="plus"
+        variant="tonal"
+        label={t('common.increase', {label})}
+        isDisabled={isDisabled || value >= maximum}
+        onPress={() => changeBy(step)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+// The package ships types for its index only.
+declare module 'iconsax-react-nativejs/dist/esm/*' {
+  const icon: import('iconsax-react-nativejs').Icon;
+  export default icon;
+}
