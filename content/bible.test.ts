@@ -13,6 +13,10 @@ describe('findPassage', () => {
     expect(findPassage('Psalm 56:3')).toBe('When I am afraid, I will put my trust in you.');
   });
 
+  it('removes the space between nested quotation marks', () => {
+    expect(findPassage('Matthew 22:37')).toContain('“‘You shall');
+  });
+
   it('omits the title of a psalm', () => {
     expect(findPassage('Psalm 23:1')).toMatch(/^Yahweh is my shepherd/);
   });

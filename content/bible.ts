@@ -30,6 +30,7 @@ function getVerseText(book: string, chapter: number, verseNumber: number): strin
     .map(segment => segment.value)
     .join(' ')
     .replace(/\s+/g, ' ')
+    .replace(/(?<=[“‘]) | (?=[”’])/g, '')
     .trim();
 }
 
