@@ -12,6 +12,7 @@ import journal from './journal.json';
 import mindset from './mindset.json';
 import notes from './notes.json';
 import onboarding from './onboarding.json';
+import phone from './phone.json';
 import progress from './progress.json';
 import reminders from './reminders.json';
 import roster from './roster.json';
@@ -38,6 +39,7 @@ export const en = {
   mindset,
   notes,
   onboarding,
+  phone,
   progress,
   reminders,
   roster,

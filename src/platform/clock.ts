@@ -1,0 +1,6 @@
+import type {Clock} from '../services/interfaces';
+
+export const clock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+};

@@ -1,0 +1,19 @@
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {network} from './network';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+it.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('reports isConnected %s as isOnline %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+
+  jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({isConnected} as NetInfoState);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
