@@ -1,6 +1,6 @@
 from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr
+from pydantic import Field, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -25,8 +25,12 @@ class SmtpSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     smtp_host: str
-    smtp_sender: str
+    smtp_sender: NameEmail
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    pass

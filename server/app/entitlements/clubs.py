@@ -5,13 +5,18 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, func, or_, select, update
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import User
 from app.codes import generate_code, hash_code, normalize_code
 from app.entitlements.models import Club, ClubCode, EntitlementSource, Grant
-from app.entitlements.service import is_active, publish_entitlement_change
+from app.entitlements.service import (
+    end_grants,
+    is_active,
+    match_active_grants,
+    publish_entitlement_change,
+)
 from app.errors import ApiError, ErrorCode, FailedAttemptError
 from app.rate_limits.service import RateLimit, limit_failures
 
@@ -85,7 +90,7 @@ async def redeem_club_code(
             raise ApiError(ErrorCode.INVALID_CLUB_CODE, "Your club has ended this membership.")
         return
 
-    result = await db.execute(select(func.count()).where(is_seat, _match_active_grants(now)))
+    result = await db.execute(select(func.count()).where(is_seat, match_active_grants(now)))
     if club_code.seat_limit is not None and result.scalar_one() >= club_code.seat_limit:
         raise ApiError(ErrorCode.CLUB_FULL)
     db.add(
@@ -111,7 +116,7 @@ async def list_seats(
     result = await db.execute(
         select(Grant, User)
         .join(User, User.id == Grant.user_id)
-        .where(Grant.club_code_id == club_code_id, _match_active_grants(now))
+        .where(Grant.club_code_id == club_code_id, match_active_grants(now))
         .order_by(Grant.created_at)
     )
     return [(grant, user) for grant, user in result]
@@ -128,19 +133,3 @@ async def revoke_seat(db: AsyncSession, *, seat_id: UUID, now: datetime) -> bool
     """Free the seat, and return whether it was active. Its holder cannot reuse the same code."""
     is_seat = (Grant.id == seat_id) & (Grant.source == EntitlementSource.CLUB)
     return await end_grants(db, is_seat, now=now) > 0
-
-
-async def end_grants(db: AsyncSession, condition: ColumnElement[bool], *, now: datetime) -> int:
-    result = await db.scalars(
-        update(Grant)
-        .where(condition, _match_active_grants(now))
-        .values(expires_at=now)
-        .returning(Grant.user_id)
-    )
-    athlete_ids = list(result)
-    await publish_entitlement_change(db, athlete_ids=athlete_ids)
-    return len(athlete_ids)
-
-
-def _match_active_grants(now: datetime) -> ColumnElement[bool]:
-    return or_(Grant.expires_at.is_(None), Grant.expires_at > now)

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -100,5 +100,26 @@ async def record_purchase(
     await publish_entitlement_change(db, athlete_ids=[user_id])
 
 
+async def end_grants(db: AsyncSession, condition: ColumnElement[bool], *, now: datetime) -> int:
+    result = await db.scalars(
+        update(Grant)
+        .where(condition, match_active_grants(now))
+        .values(expires_at=now)
+        .returning(Grant.user_id)
+    )
+    athlete_ids = list(result)
+    await publish_entitlement_change(db, athlete_ids=athlete_ids)
+    return len(athlete_ids)
+
+
+def match_active_grants(now: datetime) -> ColumnElement[bool]:
+    return or_(Grant.expires_at.is_(None), Grant.expires_at > now)
+
+
 async def publish_entitlement_change(db: AsyncSession, *, athlete_ids: list[UUID]) -> None:
     await publish(db, Topic.ENTITLEMENT, athlete_ids)
+
+
+async def require_entitlement(db: AsyncSession, *, user_id: UUID, now: datetime) -> None:
+    if not (await get_entitlement(db, user_id=user_id, now=now)).active:
+        raise ApiError(ErrorCode.ENTITLEMENT_REQUIRED)
