@@ -12,6 +12,8 @@ import {
   toDisplayDate,
 } from './calendar';
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('getLocalDate', () => {
   it('turns from Monday 23:50 to Tuesday 00:10 in the given zone', () => {
     expect(getLocalDate(new Date('2027-01-05T04:50:00Z'), 'America/New_York')).toBe('2027-01-04');
@@ -35,6 +37,19 @@ describe('getLocalTime', () => {
     ['2027-01-05T03:20:00Z', 'Asia/Kathmandu', '09:05'],
   ])('formats %s in %s as %s', (instant, timeZone, expected) => {
     expect(getLocalTime(new Date(instant), timeZone)).toBe(expected);
+  });
+
+  it('returns hour 00 when the runtime formats the first hour as 24', () => {
+    const timeZone = 'Europe/Lisbon';
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h24',
+      timeZone,
+    });
+    jest.spyOn(Intl, 'DateTimeFormat').mockReturnValueOnce(formatter);
+
+    expect(getLocalTime(new Date('2027-01-05T00:10:00Z'), timeZone)).toBe('00:10');
   });
 });
 

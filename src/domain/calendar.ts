@@ -28,7 +28,7 @@ function createFormatter(
   }
 }
 
-// Callers parse `format`, because Hermes on iOS mislabels the output of `formatToParts`.
+// Callers parse `format`, because `formatToParts` is unreliable in Hermes on iOS.
 function formatInZone(instant: Date, timeZone: string, kind: 'date' | 'time'): string {
   const cacheKey = `${kind}:${timeZone}`;
   const formatter = formatterCache.get(cacheKey) ?? createFormatter(FORMAT_OPTIONS[kind], timeZone);
@@ -49,7 +49,8 @@ export function getLocalDate(instant: Date, timeZone: string): LocalDate {
 
 /** Returns the wall-clock time of `instant` in `timeZone`, from 00:00 to 23:59. */
 export function getLocalTime(instant: Date, timeZone: string): LocalTime {
-  const formattedTime = formatInZone(instant, timeZone, 'time');
+  // Hermes on Android can number the hours from 1 to 24, even with `hourCycle: 'h23'`.
+  const formattedTime = formatInZone(instant, timeZone, 'time').replace(/^24:/, '00:');
   if (!/^([01]\d|2[0-3]):\d{2}$/.test(formattedTime)) {
     throw new RangeError(`Expected HH:mm for timeZone ${timeZone}, got "${formattedTime}"`);
   }
