@@ -11,6 +11,11 @@ LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
 class RedactingFormatter(logging.Formatter):
     """Logs an exception's class and stack but not its message, which can quote a row or input."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler may have cached the unredacted text.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exc_info: Any) -> str:  # noqa: N802
         parts: list[str] = []
         error = exc_info[1]

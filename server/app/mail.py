@@ -31,8 +31,9 @@ class SmtpMailer:
         message["From"] = str(sender)
         # The ASCII form of an international domain works without SMTPUTF8.
         message["To"] = validate_email(mail.to, check_deliverability=False).ascii_email or mail.to
-        # A subject can hold a user's name, whose line breaks must not start a header.
-        message["Subject"] = " ".join(mail.subject.split())
+        # A subject can hold a user's name. A line break in it would start a header, and so would
+        # one inside an RFC 2047 encoded word ("=?"), which the email package decodes.
+        message["Subject"] = " ".join(mail.subject.replace("=?", "= ?").split())
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=sender.email.partition("@")[2])
         message.set_content(mail.text, cte="quoted-printable")

@@ -1,12 +1,15 @@
 """One throwaway database and one running app per test run. Each test starts with empty tables."""
 
+from threading import Thread
 from uuid import uuid4
 
 import pytest
+from click.testing import CliRunner
 from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, text
 from sqlalchemy.orm import Session
 
+from app.cli import cli
 from app.database import Base, parse_database_url
 from app.main import create_app
 from app.records.models.sync import SyncEpoch
@@ -14,6 +17,7 @@ from app.settings import Settings
 from dev import databases
 from dev.fakes import create_fake_services
 from tests.factories import UserFactory
+from tests.smtp_listener import SmtpListener
 from tests.support import NOW, FrozenClock
 
 
@@ -110,3 +114,24 @@ def users(client, context, run_in_transaction):
 @pytest.fixture
 def athlete(users):
     return users.create_athlete()
+
+
+@pytest.fixture
+def run_command(settings, db):
+    """Run `python -m app.cli` against the test database."""
+    runner = CliRunner(
+        env={
+            "DATABASE_URL": settings.database_url,
+            "SECRET_KEY": settings.secret_key.get_secret_value(),
+        },
+        catch_exceptions=False,
+    )
+    return lambda *arguments, **options: runner.invoke(cli, arguments, **options)
+
+
+@pytest.fixture
+def smtp_listener():
+    with SmtpListener() as listener:
+        Thread(target=listener.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        yield listener
+        listener.shutdown()

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -44,3 +45,9 @@ def record_statements(context):
         yield statements
     finally:
         event.remove(context.engine.sync_engine, "before_cursor_execute", append_statement)
+
+
+def run_concurrently(*functions):
+    """Call each function in its own thread and return the results in order."""
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(lambda function: function(), functions))

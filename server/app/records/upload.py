@@ -107,11 +107,12 @@ async def _apply_writes(
 
     version = counter.version
     changed_rows: dict[str, Row] = {}
+    clamped_ids = {id_ for row in rows.values() for id_ in row["clamped_mutation_ids"] or ()}
     clamped_mutations = []
     for write in writes:
         request = write.request
         stored = rows.get(request.id)
-        if stored and request.mutation_id in (stored.get("clamped_mutation_ids") or ()):
+        if stored and request.mutation_id in clamped_ids:
             continue
         updated_at = resolve_timestamp(
             requested_ms=request.updated_at,
@@ -121,6 +122,7 @@ async def _apply_writes(
         if updated_at is None:
             continue
         if updated_at < request.updated_at:
+            clamped_ids.add(request.mutation_id)
             clamped_mutations.append({"athlete_id": athlete_id, "mutation_id": request.mutation_id})
         version += 1
         changed_rows[request.id] = rows[request.id] = {

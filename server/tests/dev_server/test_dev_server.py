@@ -1,0 +1,89 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import DatabaseSetupError, create_database_if_missing
+from dev.demo import DEMO_LOGINS, seed_demo_data
+from dev.demo.athletes import VARSITY_LOGIN
+from dev.demo.club import CLUB_CODE
+from dev.fakes import OffsetClock, create_fake_services
+from dev.main import create_dev_app
+from tests.factories import SignedInUser
+
+
+@pytest.fixture
+def dev_client(settings, db):
+    with TestClient(create_dev_app(settings, create_fake_services(OffsetClock()))) as client:
+        yield client
+
+
+def seed(dev_client):
+    dev_client.portal.call(seed_demo_data, dev_client.app.state.context)
+
+
+def sign_in(dev_client, email=VARSITY_LOGIN.email):
+    body = dev_client.post("/dev/sign-in", json={"email": email}).json()
+    return SignedInUser(dev_client, body["account"]["id"], email, body["token"])
+
+
+def test_every_demo_login_signs_in_with_its_role(dev_client):
+    seed(dev_client)
+
+    logins = dev_client.get("/dev/logins").json()
+
+    roles = [sign_in(dev_client, login["email"]).get("/account").json()["role"] for login in logins]
+    assert roles == [login.role for login in DEMO_LOGINS]
+
+
+def test_varsity_demo_has_every_record_type_but_the_journal(dev_client):
+    seed(dev_client)
+
+    versions = sign_in(dev_client).get("/sync/state").json()["versions"]
+
+    assert [name for name, version in versions.items() if version == 0] == ["journalEntries"]
+
+
+def test_seeding_again_changes_no_record(dev_client):
+    seed(dev_client)
+    athlete = sign_in(dev_client)
+    versions = athlete.get("/sync/state").json()["versions"]
+
+    seed(dev_client)
+
+    assert athlete.get("/sync/state").json()["versions"] == versions
+
+
+def test_demo_billing_expires_purchases_and_redeems(dev_client):
+    seed(dev_client)
+    athlete = sign_in(dev_client)
+
+    expired = athlete.post("/dev/billing/expire").json()
+    receipt = athlete.post("/dev/billing/receipt", json={"planId": "monthly"}).json()
+    purchased = athlete.post("/entitlements/store", json=receipt).json()
+    redeemed = athlete.post("/entitlements/club", json={"code": CLUB_CODE}).json()
+
+    assert expired["active"] is False
+    assert (purchased["planId"], redeemed["source"]) == ("monthly", "club")
+
+
+def test_clock_can_be_moved_and_reset(dev_client):
+    moved = dev_client.put("/dev/clock", json={"now": "2100-05-01T10:00:00Z"}).json()
+    reset = dev_client.put("/dev/clock", json={"now": None}).json()
+
+    assert moved["now"].startswith("2100-05-01")
+    assert reset["offsetMs"] == 0
+
+
+def test_mail_is_listed_by_recipient(dev_client):
+    for email in ("a@example.com", "b@example.com"):
+        dev_client.post("/auth/request-code", json={"email": email})
+
+    mails = dev_client.get("/dev/mail", params={"email": "A@example.com"}).json()
+
+    assert [mail["to"] for mail in mails] == ["a@example.com"]
+
+
+def test_missing_database_server_names_the_fix_in_one_line(monkeypatch, tmp_path):
+    monkeypatch.setenv("DATABASE_URL", f"postgresql:///fivefold_dev?host={tmp_path}")
+
+    with pytest.raises(DatabaseSetupError, match=r"\AStart PostgreSQL.*DATABASE_URL.*\Z"):
+        create_database_if_missing("fivefold_dev")
