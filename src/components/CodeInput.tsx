@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
+import {normalizeCode} from '../domain/input';
 import {AppText} from './AppText';
 import {Field, type FieldProps, getFieldBorderClass} from './Field';
 import {useInputFocus} from './useInputFocus';
@@ -33,7 +34,7 @@ export function CodeInput({
   const activeIndex = Math.min(value.length, length - 1);
 
   function changeCode(text: string): void {
-    const characters = text.normalize('NFKC').toUpperCase().replace(IGNORED_CHARACTERS[mode], '');
+    const characters = normalizeCode(text).replace(IGNORED_CHARACTERS[mode], '');
     // A whole code pasted after earlier input replaces that input.
     const isPastedAfterValue =
       characters.length === value.length + length && characters.startsWith(value);

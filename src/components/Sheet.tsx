@@ -5,9 +5,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState} from 'react';
+import {type PropsWithChildren, type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, View} from 'react-native';
+import {BackHandler, Keyboard, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_COLUMN, GUTTER} from '../theme/layout';
 import {useTheme} from '../theme/useTheme';
@@ -23,6 +23,11 @@ interface SheetProps {
   /** Turns off swiping down, so that `onClose` can ask before a draft in the sheet is lost. */
   hasDraft?: boolean;
   hasCloseButton?: boolean;
+}
+
+/** Keeps VoiceOver away from the screen behind the sheet. */
+function SheetContainer({children}: PropsWithChildren): ReactElement {
+  return <View accessibilityViewIsModal style={styles.container}>{children}</View>;
 }
 
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
@@ -67,8 +72,12 @@ function OpenSheet({
   // Presents again after a swipe that left `isOpen` true.
   useEffect(() => modalRef.current?.present(), [swipeCount]);
 
+  useEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
-    Keyboard.dismiss();
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -84,12 +93,18 @@ function OpenSheet({
         opacity={1}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        pressBehavior={0}
-        onPress={requestClose}
+        pressBehavior="none"
         accessible={false}
         accessibilityRole="none"
-        accessibilityLabel=""
-      />
+        accessibilityLabel="">
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          className="flex-1"
+        />
+      </BottomSheetBackdrop>
     ),
     [colors.scrim, requestClose],
   );
@@ -104,6 +119,7 @@ function OpenSheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -141,8 +157,13 @@ function OpenSheet({
 
 /**
  * A bottom sheet as tall as its content. `children` are mounted only while it is open, and under
- * OverlayProvider, so they see no context that the screen provides.
+ * OverlayProvider, so they see no context that the screen provides. Keep the state of text
+ * fields in a child component: props reach `children` one render late, which moves the caret.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }
+
+const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+});

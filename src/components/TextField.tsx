@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactElement, Ref} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
+import {countCodePoints} from '../domain/input';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Field, type FieldProps, getFieldBorderClass} from './Field';
@@ -13,6 +14,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   characterLimit?: number;
   /** The height of an empty multiline field, in lines. */
   minLineCount?: number;
+  /** For single-line fields. */
   leadingIcon?: IconName;
   trailingIcon?: IconName;
   /** A unit after the value, such as "min". */
@@ -41,21 +43,17 @@ export function TextField({
   const {colors, isDark} = useTheme();
   const {isFocused, handleFocus, handleBlur} = useInputFocus();
   const {multiline, value, editable} = inputProps;
-  const characterCount = Array.from(value).length;
+  const characterCount = countCodePoints(value);
 
   return (
     <Field {...{label, isLabelHidden, hint, error, className}}>
       <View
         className={clsx(
-          'flex-row items-end gap-2 rounded-2xl border px-4',
+          'rounded-2xl border px-4', multiline ? 'items-end' : 'flex-row items-center gap-2',
           getFieldBorderClass(Boolean(error), isFocused),
           editable === false && 'opacity-60',
         )}>
-        {leadingIcon && (
-          <View className="h-[46px] justify-center self-start">
-            <Icon name={leadingIcon} size={18} color="secondary" />
-          </View>
-        )}
+        {leadingIcon && <Icon name={leadingIcon} size={18} color="secondary" />}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -64,7 +62,7 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className="min-w-0 flex-1 px-0 font-regular text-[15px] text-text"
+          className={clsx('px-0 font-regular text-[15px] text-text', multiline ? 'w-full' : 'min-w-0 flex-1')}
           style={{
             minHeight: (multiline ? minLineCount : 1) * LINE_HEIGHT + 2 * VERTICAL_PADDING,
             paddingVertical: multiline ? VERTICAL_PADDING : 0,
@@ -83,7 +81,7 @@ export function TextField({
           {...inputProps}
         />
         {(suffix || trailingIcon || characterLimit !== undefined) && (
-          <View className="min-h-[46px] flex-row items-center gap-2">
+          <View className={clsx('flex-row items-center gap-2', multiline && '-mt-1 pb-2.5')}>
             {suffix ? <AppText tone="secondary">{suffix}</AppText> : null}
             {characterLimit !== undefined && (
               <AppText

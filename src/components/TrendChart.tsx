@@ -35,11 +35,12 @@ function DayColumn({day, isLast}: {day: TrendDay; isLast: boolean}): ReactElemen
       <View className="w-full items-center justify-end" style={{height: PLOT_HEIGHT}}>
         {day.state === 'scored' ? (
           <View
-            className={clsx('w-[64%] max-w-4 rounded-full bg-score', !isLast && 'opacity-60')}
+            className={clsx('w-[64%] max-w-4 rounded-full bg-score', !isLast && 'opacity-70')}
             style={{height: Math.max(MIN_BAR_HEIGHT, ((day.score ?? 0) / 100) * PLOT_HEIGHT)}}
           />
         ) : (
-          <View className={MARKER_CLASSES[day.state]} />
+          // The rotation class defines CSS variables, which NativeWind cannot add to a mounted view.
+<View key={day.state} className={MARKER_CLASSES[day.state]} />
         )}
       </View>
       <AppText

@@ -70,7 +70,7 @@ import Play from 'iconsax-react-nativejs/dist/esm/Play';
 import Previous from 'iconsax-react-nativejs/dist/esm/Previous';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import QuoteUp from 'iconsax-react-nativejs/dist/esm/QuoteUp';
-import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import ArrowRotateRight from 'iconsax-react-nativejs/dist/esm/ArrowRotateRight';
 import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import Reserve from 'iconsax-react-nativejs/dist/esm/Reserve';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
@@ -165,7 +165,7 @@ export const ICONSAX_ICONS = {
   play: Play,
   previous: Previous,
   quote: QuoteUp,
-  refresh: Refresh2,
+  refresh: ArrowRotateRight,
   repeat: Repeat,
   rest: Coffee,
   routine: TaskSquare,
