@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import type {ReactElement} from 'react';
+import {createContext, type ReactElement, useContext} from 'react';
 import {Text, type TextProps} from 'react-native';
 
 const WEIGHT_CLASSES = {
@@ -34,6 +34,9 @@ const TONE_CLASSES = {
   ink: 'text-ink',
 };
 
+/** Lowers the largest font scale of the text inside artwork that has a fixed size. */
+export const FontScaleLimitContext = createContext(Infinity);
+
 export type TextVariant = keyof typeof VARIANTS;
 export type TextTone = keyof typeof TONE_CLASSES;
 
@@ -54,10 +57,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const {sizeClass, weight: defaultWeight, maxScale} = VARIANTS[variant];
+  const scaleLimit = useContext(FontScaleLimitContext);
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={Math.min(maxScale, scaleLimit)}
       className={clsx(
         sizeClass,
         WEIGHT_CLASSES[weight ?? defaultWeight],

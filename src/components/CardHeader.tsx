@@ -26,18 +26,10 @@ export function CardHeader({
   return (
     <View className="flex-row items-center gap-3">
       {icon && <IconTile icon={icon} color={iconColor} />}
-      <View className="flex-1">
-        <AppText variant="heading" isHeading>
-          {title}
-        </AppText>
-        {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
-      </View>
-      {detail ? (
-        <AppText tone="secondary" className="max-w-[40%] text-right">
-          {detail}
-        </AppText>
-      ) : null}
-      {trailing}
-    </View>
-  );
-}
+<View className="flex-1">
+<View className="flex-row flex-wrap items-center justify-between gap-x-3">
+<AppText variant="heading" isHeading className="shrink">{title}</AppText>
+{detail ? <AppText tone="secondary" className="shrink">{detail}</AppText> : null}
+</View>
+{subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
+</View>{trailing}</View>);}

@@ -3,7 +3,11 @@ import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import type {LocalDate} from '../models/calendar';
+import {useScaledWidth} from '../theme/useScaledWidth';
 import {AppText} from './AppText';
+
+/** The scaled width below which `trailing` goes above the title. */
+const MIN_INLINE_WIDTH = 280;
 
 interface HomeHeaderProps {
   title: string;
@@ -15,15 +19,16 @@ interface HomeHeaderProps {
 
 export function HomeHeader({title, date, eyebrow, trailing}: HomeHeaderProps): ReactElement {
   const topLine = date ? format(parseISO(date), 'EEEE, MMMM d') : eyebrow;
+  const isStacked = useScaledWidth() < MIN_INLINE_WIDTH;
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className={isStacked ? 'flex-col-reverse' : 'flex-row items-center gap-2'}>
+      <View className={isStacked ? 'w-full' : 'flex-1'}>
         {topLine ? <AppText tone="secondary">{topLine}</AppText> : null}
         <AppText variant="title" isHeading>
           {title}
         </AppText>
       </View>
-      {trailing}
+      <View className="flex-row items-center justify-end gap-2">{trailing}</View>
     </View>
   );
 }

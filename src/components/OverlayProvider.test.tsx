@@ -9,7 +9,9 @@ function NoPicker() {
 
 function renderProvider() {
   return renderHook(useConfirm, {
-    wrapper: ({children}) => <OverlayProvider DateTimePicker={NoPicker}>{children}</OverlayProvider>,
+    wrapper: ({children}) => (
+      <OverlayProvider DateTimePicker={NoPicker}>{children}</OverlayProvider>
+    ),
   }).result;
 }
 

@@ -28,7 +28,7 @@ export function ScoreRing({
       segments={[{weight: 1, progress: (score ?? 0) / 100, color}]}
       {...{label, size, strokeWidth}}>
       {children ?? (
-        <AppText variant={size >= 72 ? 'subtitle' : 'label'} maxFontSizeMultiplier={1.2}>
+        <AppText variant={size >= 72 ? 'subtitle' : 'label'}>
           {score ?? '–'}
         </AppText>
       )}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
 import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/useTheme';
+import {FontScaleLimitContext} from './AppText';
 import {clampFraction, createArcPath} from './geometry';
 
 export interface RingSegment {
@@ -24,6 +25,7 @@ interface SegmentedRingProps {
 
 /** The distance between the ends of two arcs, in stroke widths. The round caps take up one. */
 const GAP_STROKE_WIDTHS = 1.6;
+const MAX_FONT_SCALE = 1.2;
 
 function sumWeights(segments: readonly RingSegment[]): number {
   return segments.reduce((sum, segment) => sum + segment.weight, 0);
@@ -66,7 +68,7 @@ export function SegmentedRing({
           );
         })}
       </Svg>
-      <View className="absolute inset-0 items-center justify-center">{children}</View>
+      <View className="absolute inset-0 items-center justify-center"><FontScaleLimitContext value={MAX_FONT_SCALE}>{children}</FontScaleLimitContext></View>
     </View>
   );
 }

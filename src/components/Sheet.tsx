@@ -5,7 +5,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type PropsWithChildren, type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState} from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -27,7 +35,11 @@ interface SheetProps {
 
 /** Keeps VoiceOver away from the screen behind the sheet. */
 function SheetContainer({children}: PropsWithChildren): ReactElement {
-  return <View accessibilityViewIsModal style={styles.container}>{children}</View>;
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {

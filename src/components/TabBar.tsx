@@ -5,16 +5,17 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {clsx} from 'clsx';
 import {type ReactElement, useContext, useState} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {CONTENT_COLUMN} from '../theme/layout';
+import {useScaledWidth} from '../theme/useScaledWidth';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
 const SLIDE_DURATION_MS = 300;
 const ICON_SIZE = 20;
-/** The window width, divided by the font scale, below which icons go above their labels. */
+/** The scaled width below which icons go above their labels. */
 const MIN_INLINE_WIDTH = 356;
 
 /** Creates a route's `tabBarIcon` option. */
@@ -41,8 +42,7 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
   const {colors} = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const [rowWidth, setRowWidth] = useState(0);
-  const {width, fontScale} = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useScaledWidth() < MIN_INLINE_WIDTH;
 
   return (
     <View
@@ -83,10 +83,14 @@ export function TabBar({state, descriptors, navigation, insets}: BottomTabBarPro
                   aria-label={title}
                   aria-selected={isFocused}
                   onPress={selectTab}
-                  className={clsx('min-h-[50px] flex-1 items-center justify-center active:opacity-70', isStacked ? 'py-1' : 'flex-row gap-1.5')}>
+                  className={clsx(
+                    'min-h-[50px] flex-1 items-center justify-center active:opacity-70',
+                    isStacked ? 'py-1' : 'flex-row gap-1.5',
+                  )}>
                   {tabBarIcon?.({focused: isFocused, color: colors[tone], size: ICON_SIZE})}
                   <AppText
-                    variant={isStacked ? 'caption' : 'label'} weight="semibold"
+                    variant={isStacked ? 'caption' : 'label'}
+                    weight="semibold"
                     tone={tone}
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.4}>

@@ -49,7 +49,8 @@ export function TextField({
     <Field {...{label, isLabelHidden, hint, error, className}}>
       <View
         className={clsx(
-          'rounded-2xl border px-4', multiline ? 'items-end' : 'flex-row items-center gap-2',
+          'rounded-2xl border px-4',
+          multiline ? 'items-end' : 'flex-row items-center gap-2',
           getFieldBorderClass(Boolean(error), isFocused),
           editable === false && 'opacity-60',
         )}>
@@ -62,7 +63,10 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
           textAlignVertical={multiline ? 'top' : 'center'}
-          className={clsx('px-0 font-regular text-[15px] text-text', multiline ? 'w-full' : 'min-w-0 flex-1')}
+          className={clsx(
+            'px-0 font-regular text-[15px] text-text',
+            multiline ? 'w-full' : 'min-w-0 flex-1',
+          )}
           style={{
             minHeight: (multiline ? minLineCount : 1) * LINE_HEIGHT + 2 * VERTICAL_PADDING,
             paddingVertical: multiline ? VERTICAL_PADDING : 0,

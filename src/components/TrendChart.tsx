@@ -40,7 +40,7 @@ function DayColumn({day, isLast}: {day: TrendDay; isLast: boolean}): ReactElemen
           />
         ) : (
           // The rotation class defines CSS variables, which NativeWind cannot add to a mounted view.
-<View key={day.state} className={MARKER_CLASSES[day.state]} />
+          <View key={day.state} className={MARKER_CLASSES[day.state]} />
         )}
       </View>
       <AppText
