@@ -26,10 +26,20 @@ export function CardHeader({
   return (
     <View className="flex-row items-center gap-3">
       {icon && <IconTile icon={icon} color={iconColor} />}
-<View className="flex-1">
-<View className="flex-row flex-wrap items-center justify-between gap-x-3">
-<AppText variant="heading" isHeading className="shrink">{title}</AppText>
-{detail ? <AppText tone="secondary" className="shrink">{detail}</AppText> : null}
-</View>
-{subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
-</View>{trailing}</View>);}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <AppText variant="heading" isHeading className="shrink">
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText tone="secondary" className="shrink">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {subtitle ? <AppText tone="secondary">{subtitle}</AppText> : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -27,11 +27,7 @@ export function ScoreRing({
     <SegmentedRing
       segments={[{weight: 1, progress: (score ?? 0) / 100, color}]}
       {...{label, size, strokeWidth}}>
-      {children ?? (
-        <AppText variant={size >= 72 ? 'subtitle' : 'label'}>
-          {score ?? '–'}
-        </AppText>
-      )}
+      {children ?? <AppText variant={size >= 72 ? 'subtitle' : 'label'}>{score ?? '–'}</AppText>}
     </SegmentedRing>
   );
 }

@@ -68,7 +68,9 @@ export function SegmentedRing({
           );
         })}
       </Svg>
-      <View className="absolute inset-0 items-center justify-center"><FontScaleLimitContext value={MAX_FONT_SCALE}>{children}</FontScaleLimitContext></View>
+      <View className="absolute inset-0 items-center justify-center">
+        <FontScaleLimitContext value={MAX_FONT_SCALE}>{children}</FontScaleLimitContext>
+      </View>
     </View>
   );
 }
