@@ -1,6 +1,5 @@
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
@@ -19,6 +18,7 @@ from app.entitlements.service import start_trial
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
 from app.records.models.sync import SyncCounter
+from app.scoring.calendar import get_local_date
 
 MIN_ATHLETE_AGE = 5
 MAX_ATHLETE_AGE = 30
@@ -78,7 +78,7 @@ async def onboard_athlete(
     journal_key_id: str | None,
     now: datetime,
 ) -> None:
-    start_date = now.astimezone(ZoneInfo(details.timezone)).date()
+    start_date = get_local_date(now, details.timezone)
     _check_birth_year(details.birth_year, current_year=start_date.year)
     await assign_role(db, user_id=user_id, role=Role.ATHLETE, display_name=display_name)
     profile_values = details.model_dump(include=PROFILE_FIELDS, by_alias=False)

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,6 +7,7 @@ from app.content.models import AreaPromptsRow, ContentDayRow
 from app.content.schemas import ContentFields, ContentFile, DailyContent
 from app.errors import ApiError, ErrorCode
 from app.records.enums import Area
+from app.scoring.calendar import DateRange
 
 MAX_DAY_COUNT = 31
 
@@ -25,16 +26,17 @@ async def list_daily_content(
     db: AsyncSession, *, start_date: date, end_date: date
 ) -> list[DailyContent]:
     """Return one day for each date of the inclusive range, or none before the first import."""
-    day_count = (end_date - start_date).days + 1
-    if not 1 <= day_count <= MAX_DAY_COUNT:
+    date_range = DateRange(start_date, end_date)
+    if not 1 <= date_range.count_days() <= MAX_DAY_COUNT:
         message = f"startDate to endDate must span 1 to {MAX_DAY_COUNT} days"
         raise ApiError(ErrorCode.VALIDATION_FAILED, fields={"endDate": message})
 
     month_days = list(await db.scalars(select(ContentDayRow.month_day).order_by("month_day")))
     if not month_days:
         return []
-    dates = [start_date + timedelta(days=offset) for offset in range(day_count)]
-    month_days_by_date = {day: _resolve_month_day(day, month_days) for day in dates}
+    month_days_by_date = {
+        day: _resolve_month_day(day, month_days) for day in date_range.list_dates()
+    }
     rows = await db.scalars(
         select(ContentDayRow).where(ContentDayRow.month_day.in_(month_days_by_date.values()))
     )

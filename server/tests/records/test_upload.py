@@ -79,6 +79,15 @@ def test_batch_with_a_repeated_id_keeps_the_latest_write(athlete):
     assert [result["record"]["data"]["physical"] for result in results] == [3, 3, 3]
 
 
+def test_batch_with_a_repeated_id_leaves_the_counter_at_the_highest_version(athlete):
+    first_write = build_write("checkIns", updated_at=1)
+    other_write = build_write("checkIns", date="2027-01-12")
+
+    athlete.upload("checkIns", first_write, other_write, build_write("checkIns", updated_at=2))
+
+    assert athlete.get("/sync/state").json()["versions"]["checkIns"] == 3
+
+
 def test_older_write_does_not_revive_a_deleted_record(athlete):
     athlete.upload("checkIns", build_deletion(TODAY, updated_at=NOW_MS))
 
