@@ -6,7 +6,7 @@ import type {Reminder} from '../models/reminder';
 
 export const REMINDER_CHANNEL_ID = 'reminders';
 
-/** iOS keeps 64 pending notifications per app, and notify-kit is tested with 50 on Android. */
+/** Below the 64 pending notifications that iOS keeps per app, and Android's 500 alarms. */
 const MAX_PENDING_COUNT = 50;
 
 const scheduleMutex = new Mutex();
