@@ -1,8 +1,4 @@
-export interface Plan {
-  id: string;
-}
-export interface Entitlement {
-  source: 'trial' | 'store' | 'club';
-  active: boolean;
-  expiresAt: string | null;
-}
+import type {Schemas} from './api';
+
+export type Entitlement = Schemas['Entitlement'];
+export type Plan = Schemas['Plan'];

@@ -1,98 +1,31 @@
+import type {Schemas} from './api';
 import type {LocalDate} from './calendar';
 
-export const AREAS = ['physical', 'mental', 'spiritual', 'emotional', 'future'] as const;
-export type Area = (typeof AREAS)[number];
+export type Area = Schemas['Area'];
+export type CheckIn = Schemas['CheckIn'];
+export type RoutineSchedule = Schemas['RoutineSchedule'];
+export type TrainingSchedule = Schemas['TrainingSchedule'];
+export type RoutineItem = Schemas['RoutineItem'];
+export type TrainingItem = Schemas['TrainingItem'];
+export type RoutineLog = Schemas['RoutineLog'];
+export type TrainingLog = Schemas['TrainingLog'];
+export type FuelLog = Schemas['FuelLog'];
+export type DayStatus = Schemas['DayStatus'];
+export type AwayPeriod = Schemas['AwayPeriod'];
+export type Badge = Schemas['Badge'];
+export type Goal = Schemas['Goal'];
+export type Course = Schemas['Course'];
+export type GpaResult = Schemas['GpaResult'];
+export type BreathingSession = Schemas['BreathingSession'];
+export type JournalEntry = Schemas['JournalEntry'];
 
-export interface CheckIn extends Record<Area, number> {
-  date: LocalDate;
-  notes: Partial<Record<Area, string | null>>;
-  completedAt: string;
-}
-export interface RoutineSchedule {
-  effectiveFrom: LocalDate;
-  weekdays: number[];
-}
-export interface TrainingSchedule extends RoutineSchedule {
-  dailyTarget: number;
-}
-export interface RoutineItem {
-  slot: 'morning' | 'night';
-  title: string;
-  order: number;
-  archivedOn: LocalDate | null;
-  schedules: RoutineSchedule[];
-}
-export interface TrainingItem {
-  name: string;
-  unit: 'reps' | 'minutes' | 'count';
-  order: number;
-  archivedOn: LocalDate | null;
-  schedules: TrainingSchedule[];
-}
-export interface RoutineLog {
-  itemId: string;
-  date: LocalDate;
-  done: boolean;
-}
-export interface TrainingLog {
-  itemId: string;
-  date: LocalDate;
-  amount: number;
-}
-export interface FuelLog {
-  date: LocalDate;
-  waterCups: number;
-  meals: number;
-  sleepHours: number;
-}
-export interface DayStatus {
-  date: LocalDate;
-  status: 'rest' | 'game' | 'travel' | 'sick' | 'injured';
-}
-export interface AwayPeriod {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
-export interface Badge {
-  kind: string;
-  earnedAt: string;
-}
-export interface Goal {
-  horizon: 'year' | 'q90' | 'd30' | 'week';
-  parentGoalId: string | null;
-  title: string;
-  why: string;
-  area: Area;
-  startDate: LocalDate;
-  dueDate: LocalDate;
-  targetValue: number;
-  currentValue: number;
-  unit: string;
-  status: 'active' | 'done' | 'dropped';
-}
-export interface Course {
-  name: string;
-  grade: 'A+' | 'A' | 'A-' | 'B+' | 'B' | 'B-' | 'C+' | 'C' | 'C-' | 'D+' | 'D' | 'D-' | 'F';
-  credits: number;
-  type: 'regular' | 'honors' | 'ap' | 'ib' | 'dual';
-  order: number;
-}
-export interface GpaResult {
-  termName: string;
-  courses: Course[];
-  savedAt: string;
-}
-export interface BreathingSession {
-  minutes: number;
-  completedAt: string;
-}
-export interface JournalEntry {
-  type: 'gratitude' | 'download';
-  date: LocalDate;
-  keyId: string;
-  ciphertext: string;
-  createdAt: string;
-}
+export const AREAS = [
+  'physical',
+  'mental',
+  'spiritual',
+  'emotional',
+  'future',
+] as const satisfies Area[];
 
 /** The data that each record type holds. */
 export interface RecordDataByType {
@@ -112,7 +45,40 @@ export interface RecordDataByType {
   journalEntries: JournalEntry;
 }
 
-export type RecordType = keyof RecordDataByType;
+export type RecordType = Schemas['RecordType'];
+export type RecordData = RecordDataByType[RecordType];
+
+/** Every record type, in sync order: items come before their logs, and the bulky journal last. */
+export const RECORD_TYPES: readonly RecordType[] = [
+  'routineItems',
+  'trainingItems',
+  'checkIns',
+  'dayStatuses',
+  'awayPeriods',
+  'fuelLogs',
+  'routineLogs',
+  'trainingLogs',
+  'badges',
+  'goals',
+  'courses',
+  'gpaResults',
+  'breathingSessions',
+  'journalEntries',
+];
+
+/** The types whose id ends with the record's date. */
+export const DATED_RECORD_TYPES: readonly RecordType[] = [
+  'checkIns',
+  'dayStatuses',
+  'fuelLogs',
+  'routineLogs',
+  'trainingLogs',
+];
+
+/** Sets a record's data, or deletes the record when `data` is null. */
+export type RecordChange = {
+  [Type in RecordType]: {type: Type; id: string; data: RecordDataByType[Type] | null};
+}[RecordType];
 
 /** A record's data together with its id. */
 export type Identified<Data> = Data & {id: string};

@@ -1,0 +1,30 @@
+import {RECORD_TYPES} from '../src/models/records';
+import type {RecordWrite, SyncState} from '../src/services/api/records';
+import {NOW} from './factories';
+import type {FakeRoutes} from './fakeApi';
+
+export function createSyncState(
+  versions: Partial<SyncState['versions']> = {},
+  syncEpoch = 'epoch-1',
+): SyncState {
+  const emptyVersions = Object.fromEntries(RECORD_TYPES.map(type => [type, 0]));
+  return {
+    syncEpoch,
+    serverTime: Date.parse(NOW),
+    versions: {...emptyVersions, ...versions} as SyncState['versions'],
+  };
+}
+
+export function acceptWrite({id, mutationId, updatedAt, data}: RecordWrite): unknown {
+  return {id, mutationId, record: {id, version: 1, updatedAt, data}, error: null};
+}
+
+/** Returns the routes of a server that accepts every upload and has nothing to download. */
+export function createSyncRoutes(): FakeRoutes {
+  const routes: FakeRoutes = {'GET /sync/state': () => createSyncState()};
+  for (const type of RECORD_TYPES) {
+    routes[`PUT /records/${type}`] = ({body}) => ({results: body.records.map(acceptWrite)});
+    routes[`GET /records/${type}`] = () => ({records: [], hasMore: false});
+  }
+  return routes;
+}
