@@ -20,14 +20,15 @@ module.exports = {
       'error',
       {alphabetize: {order: 'asc', caseInsensitive: true}, 'newlines-between': 'never'},
     ],
-    'no-void': ['error', {allowAsStatement: true}],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     // Colours and sizes that are computed at run time cannot be class names.
     'react-native/no-inline-styles': 'off',
   },
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
-      excludedFiles: ['*.test.ts', '*.test.tsx', '*.spec.ts'],
+      excludedFiles: ['*.test.ts', '*.test.tsx', '*.spec.ts', '*.capture.ts'],
       rules: {
         '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
         '@typescript-eslint/no-explicit-any': 'error',

@@ -1,7 +1,17 @@
+import {configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 import '../translations/i18n';
 
 setUpTests();
+// The first render of the whole app takes seconds on a busy machine.
+configure({asyncUtilTimeout: 15_000});
+
+// An event socket that never opens. Live events are tested against the real server, in e2e/.
+Object.assign(globalThis, {
+  WebSocket: class {
+    close(): void {}
+  },
+});
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -10,3 +20,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));

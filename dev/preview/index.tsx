@@ -1,6 +1,33 @@
-import {AppRegistry, Text} from 'react-native';
-import '../../global.css';
+import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
+import {v4 as createRandomUuid} from 'uuid';
+import {name as appName} from '../../app.json';
+import {DevApp} from '../DevApp';
+import {createFakePush} from '../fakes/fakePush';
+import {installSession} from '../installSession';
+import {createBrowserServices} from './browserServices';
+import type {PreviewOptions} from './previewGlobals';
 import './preview.css';
 
-AppRegistry.registerComponent('Fivefold', () => () => <Text className="p-5">Fivefold</Text>);
-AppRegistry.runApplication('Fivefold', {rootTag: document.getElementById('root')});
+async function startPreview(options: PreviewOptions): Promise<void> {
+  const {apiUrl = 'http://127.0.0.1:8000', isMenuVisible, session, journalSecret} = options;
+  localStorage.deviceToken ??= createRandomUuid();
+  window.fakePush = createFakePush(localStorage.deviceToken);
+  window.fakePush.permission = options.pushPermission ?? 'granted';
+  const services = createBrowserServices(apiUrl, window.fakePush);
+
+  if (session && !sessionStorage.hasInstalledSession) {
+    await installSession(services, session, journalSecret);
+    sessionStorage.hasInstalledSession = true;
+  }
+
+  AppRegistry.registerComponent(appName, () => DevApp);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: {baseServices: services, isMenuVisible},
+  });
+}
+
+// Hides inactive screens as the phone does, so that their controls cannot take focus.
+enableScreens();
+void startPreview(window.previewOptions ?? {});

@@ -41,6 +41,8 @@ module.exports = (_environment, {mode = 'development'}) => ({
         loader: 'babel-loader',
         options: {
           configFile: false,
+          // css-interop is CommonJS, so Babel must add its helpers with require(), not import.
+          sourceType: 'unambiguous',
           presets: [
             ['module:@react-native/babel-preset', {disableImportExportTransform: true}],
             'nativewind/babel',

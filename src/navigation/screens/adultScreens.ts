@@ -1,0 +1,3 @@
+import {RosterScreen} from '../../screens/roster/RosterScreen';
+
+export const adultScreens = {Roster: RosterScreen};

@@ -1,0 +1,3 @@
+import {CheckInCompleteScreen} from '../../screens/checkIn/CheckInCompleteScreen';
+
+export const checkInScreens = {CheckInComplete: CheckInCompleteScreen};

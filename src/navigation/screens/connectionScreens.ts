@@ -1,0 +1,3 @@
+import {ConnectionsScreen} from '../../screens/connections/ConnectionsScreen';
+
+export const connectionScreens = {Connections: ConnectionsScreen};

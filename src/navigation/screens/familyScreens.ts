@@ -1,0 +1,3 @@
+import {AddChildScreen} from '../../screens/families/AddChildScreen';
+
+export const familyScreens = {AddChild: AddChildScreen};

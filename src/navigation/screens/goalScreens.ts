@@ -1,0 +1,3 @@
+import {GoalFinderScreen} from '../../screens/goals/GoalFinderScreen';
+
+export const goalScreens = {GoalFinder: GoalFinderScreen};

@@ -1,0 +1,3 @@
+import {RoutinesScreen} from '../../screens/routines/RoutinesScreen';
+
+export const habitScreens = {Routines: RoutinesScreen};

@@ -1,0 +1,3 @@
+export function ConnectCard(): null {
+  return null;
+}

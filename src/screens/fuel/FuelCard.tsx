@@ -1,0 +1,3 @@
+export function FuelCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeekGoalCard(): null {
+  return null;
+}

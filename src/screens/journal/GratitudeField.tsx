@@ -1,0 +1,3 @@
+export function GratitudeField(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SupportCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnreadNotes(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewBadges(): null {
+  return null;
+}

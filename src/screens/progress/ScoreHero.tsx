@@ -1,0 +1,3 @@
+export function ScoreHero(): null {
+  return null;
+}

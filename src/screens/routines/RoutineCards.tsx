@@ -1,0 +1,3 @@
+export function RoutineCards(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DayStatusCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrainingCard(): null {
+  return null;
+}
