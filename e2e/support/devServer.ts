@@ -1,0 +1,58 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import type {AxiosInstance} from 'axios';
+import {createApiClient} from '../../src/services/api/client';
+
+const RUN_PYTHON = path.resolve(__dirname, '../../scripts/run-python.sh');
+const POLL_INTERVAL_MS = 200;
+
+export interface DevServer {
+  url: string;
+  databaseName: string;
+  /** An anonymous client, for the functions of dev/devApi.ts. */
+  client: AxiosInstance;
+  /** Returns everything that the server has printed so far. */
+  getLog(): string;
+  stop(): Promise<void>;
+}
+
+/** Starts the server's dev entry on a new, empty database of its own. */
+export async function startDevServer(port: number, {hasDemoData = false} = {}): Promise<DevServer> {
+  const url = `http://127.0.0.1:${port}`;
+  const databaseName = `fivefold_e2e_${port}`;
+  const options = ['--port', String(port), '--database', databaseName, '--reset'];
+  const child = spawn('bash', [
+    RUN_PYTHON,
+    '-m',
+    'dev',
+    ...options,
+    ...(hasDemoData ? [] : ['--no-demo']),
+  ]);
+  const exited = once(child, 'exit');
+  let log = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', chunk => (log += chunk));
+  }
+
+  const client = createApiClient({apiUrl: url});
+  const isHealthy = (): Promise<boolean> => client.get('/health').then(Boolean, () => false);
+  while (!(await isHealthy())) {
+    if (child.exitCode !== null) {
+      throw new Error(`The server exited with code ${child.exitCode}:\n${log}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+
+  return {
+    url,
+    databaseName,
+    client,
+    getLog: () => log,
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
