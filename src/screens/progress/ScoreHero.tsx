@@ -1,3 +1,30 @@
-export function ScoreHero(): null {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {formatScore} from '../../domain/score';
+import {useToday} from '../../hooks/clock/useClock';
+import {useDailyScore, useWeeklyScore} from '../../hooks/progress/useScores';
+import {describeScoreParts, ScoreDial} from './ScoreDial';
+import {WeekStrip} from './WeekStrip';
+
+export function ScoreHero(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const dailyScore = useDailyScore(today);
+  const {days} = useWeeklyScore(today);
+
+  return (
+    <Card
+      isHighlighted
+      onPress={() => navigation.navigate('Progress')}
+      aria-label={t('progress.hero.label', {
+        score: formatScore(dailyScore.score),
+        parts: describeScoreParts(t, dailyScore),
+      })}>
+      <ScoreDial dailyScore={dailyScore} caption={t('progress.hero.today')} />
+      <WeekStrip days={days} />
+    </Card>
+  );
 }

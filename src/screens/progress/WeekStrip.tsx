@@ -1,0 +1,43 @@
+import {format} from 'date-fns/format';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {ScoreRing} from '../../components/ScoreRing';
+import {toDisplayDate} from '../../domain/calendar';
+import type {DaySummary} from '../../domain/score';
+import {useToday} from '../../hooks/clock/useClock';
+
+const RING_SIZE = 34;
+
+/** A ring for each day's score. Whatever holds the strip describes it to screen readers. */
+export function WeekStrip({days}: {days: readonly DaySummary[]}): ReactElement {
+  const today = useToday();
+  return (
+    <View aria-hidden className="flex-row justify-between">
+      {days.map(({date, score, state}) => (
+        <View key={date} className="items-center gap-0.5">
+          <AppText
+            variant="caption"
+            tone={date === today ? 'text' : 'secondary'}
+            weight={date === today ? 'bold' : 'regular'}>
+            {format(toDisplayDate(date), 'EEEEE')}
+          </AppText>
+          {state === 'away' ? (
+            <View
+              className="items-center justify-center rounded-full bg-accent-soft"
+              style={{width: RING_SIZE, height: RING_SIZE}}>
+              <Icon name="away" size={18} color="accent" isFilled />
+            </View>
+          ) : (
+            <ScoreRing score={score} size={RING_SIZE}>
+              <AppText variant="caption" weight="semibold">
+                {format(toDisplayDate(date), 'd')}
+              </AppText>
+            </ScoreRing>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
