@@ -6,6 +6,7 @@ import {openSessionStore, type SessionStore} from '../../store/sessionStore';
 import {sendRevocations} from '../../sync/revocation';
 import {openUserScope} from '../../sync/userScope';
 import {AccountContext} from '../account/useAccount';
+import {AccessProvider} from '../billing/AccessProvider';
 import {ClockProvider} from '../clock/ClockProvider';
 import {useOnForeground} from './useOnForeground';
 import {useOpenedResource} from './useOpenedResource';
@@ -35,7 +36,9 @@ function UserProvider({session, children}: Props & {session: Session}): ReactEle
       <UserScopeContext value={scope}>
         <AccountContext value={session.account}>
           <QueryClientProvider client={scope.queryClient}>
-            <ClockProvider>{children}</ClockProvider>
+            <ClockProvider>
+              <AccessProvider>{children}</AccessProvider>
+            </ClockProvider>
           </QueryClientProvider>
         </AccountContext>
       </UserScopeContext>
