@@ -1,9 +1,11 @@
+from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID
 
 from pydantic_core import to_json
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal
 from sqlalchemy import URL, DateTime, Double, Enum, ForeignKey, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
@@ -42,6 +44,11 @@ class Base(DeclarativeBase):
 def map_user_id(**column_options: Any) -> MappedColumn[UUID]:
     """Declare a column that references a user. Deleting the user deletes the row."""
     return mapped_column(ForeignKey("users.id", ondelete="CASCADE"), **column_options)
+
+
+def match_any(column: SQLColumnExpression[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, but with one array parameter, so that the SQL is the same for any length."""
+    return column == any_(literal(ids, ARRAY(Uuid)))
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -31,6 +31,19 @@ class ErrorCode(StrEnum):
     RECEIPT_ALREADY_USED = auto()
     INVALID_CLUB_CODE = auto()
     CLUB_FULL = auto()
+    INVITE_UNAVAILABLE = auto()
+    ALREADY_LINKED = auto()
+    PARENT_REQUIRED = auto()
+    PRO_CANNOT_LINK = auto()
+    PRO_UNAVAILABLE = auto()
+    LIMIT_REACHED = auto()
+    NOTES_STOPPED = auto()
+    NOTE_ID_CONFLICT = auto()
+    INVALID_TEAM_CODE = auto()
+    BIRTH_YEAR_LOCKED = auto()
+    CHILD_DEPENDS_ON_PARENT = auto()
+    INVALID_EMAIL_CODE = auto()
+    EMAIL_TAKEN = auto()
 
 
 # The HTTP status and the default message of each code.
@@ -56,6 +69,20 @@ ERROR_DEFINITIONS: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.RECEIPT_ALREADY_USED: (409, "That purchase belongs to another account."),
     ErrorCode.INVALID_CLUB_CODE: (404, "That club code is not valid."),
     ErrorCode.CLUB_FULL: (409, "That club code has no seats left."),
+    ErrorCode.INVITE_UNAVAILABLE: (409, "Code expired or already used"),
+    ErrorCode.ALREADY_LINKED: (409, "You are already linked to this athlete."),
+    ErrorCode.PARENT_REQUIRED: (409, "A parent needs to link before a coach can."),
+    ErrorCode.PRO_CANNOT_LINK: (409, "At the Pro level, no parent or coach can be linked."),
+    ErrorCode.PRO_UNAVAILABLE: (409, "Pro is for athletes aged 13 or over who sign in by email."),
+    ErrorCode.LIMIT_REACHED: (409, "The limit has been reached."),
+    ErrorCode.NOTES_STOPPED: (403, "A parent has turned off your notes to this athlete."),
+    ErrorCode.NOTE_ID_CONFLICT: (409, "This note was already sent with different text."),
+    ErrorCode.INVALID_TEAM_CODE: (404, "That team code is not valid. Ask your coach for the current one."),
+    ErrorCode.BIRTH_YEAR_LOCKED: (403, "Ask a linked parent to correct your birth year."),
+    ErrorCode.CHILD_DEPENDS_ON_PARENT: (409, "Your child signs in only through you. First hand them to another parent, "
+        "add their email or delete their account."),
+    ErrorCode.INVALID_EMAIL_CODE: (422, "That code is wrong or has expired."),
+    ErrorCode.EMAIL_TAKEN: (409, "That email already has a Fivefold account."),
 }
 
 

@@ -16,15 +16,29 @@ from app.events.router import router as events_router
 from app.jobs import create_scheduler
 from app.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from app.records.router import router as records_router
+from app.alerts.router import router as alerts_router
+from app.devices.router import router as devices_router
+from app.families.router import router as families_router
+from app.links.router import router as links_router
+from app.notes.router import router as notes_router
+from app.reports.router import router as reports_router
+from app.teams.router import router as teams_router
 from app.services import Services
 from app.settings import Settings
 
 ROUTERS = [
     records_router,
+    reports_router,
     auth_router,
     accounts_router,
     content_router,
     entitlements_router,
+    links_router,
+    notes_router,
+    alerts_router,
+    devices_router,
+    teams_router,
+    families_router,
     events_router,
     health.router,
 ]

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import false, true
+from sqlalchemy import Index, false, func, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.database import Base, map_user_id
@@ -37,6 +37,7 @@ class User(Base):
 
 class Athlete(Base):
     __tablename__ = "athletes"
+    __table_args__ = (Index(None, "birth_year", postgresql_where=text("is_under_13")),)
 
     user_id: Mapped[UUID] = map_user_id(primary_key=True)
     birth_year: Mapped[int]
@@ -48,3 +49,8 @@ class Athlete(Base):
     # The local date of onboarding. Earlier days have no score and are never missed.
     start_date: Mapped[date]
     journal_key_id: Mapped[str | None]
+    # Stored, because `birth_year` cannot tell in the year of the 13th birthday.
+    is_under_13: Mapped[bool] = mapped_column(server_default=false())
+    # The next local 10:00, and the last date that the alert job evaluated.
+    alerts_due_at: Mapped[datetime] = mapped_column(server_default=func.now(), index=True)
+    alerts_evaluated_date: Mapped[date | None]

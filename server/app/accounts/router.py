@@ -21,13 +21,15 @@ async def get_account(db: Db, caller: CurrentUser) -> Account:
 
 @router.patch("")
 async def update_account(body: AccountUpdate, db: Db, caller: CurrentUser, now: Now) -> Account:
+    """Pro removes all links and open invites. Refusals: `pro_unavailable`, `birth_year_locked`."""
     await service.update_account(db, user_id=caller.user_id, update=body, now=now)
     return await service.get_account(db, user_id=caller.user_id)
 
 
 @router.delete("", status_code=204)
-async def delete_account(db: Db, caller: CurrentUser) -> None:
-    await service.delete_account(db, user_id=caller.user_id)
+async def delete_account(db: Db, caller: CurrentUser, now: Now) -> None:
+    """Refusal: `child_depends_on_parent`."""
+    await service.delete_account(db, user_id=caller.user_id, deleted_by=caller.user_id, now=now)
 
 
 @router.post("/athlete")
@@ -39,6 +41,7 @@ async def onboard_athlete(
         user_id=caller.user_id,
         display_name=body.display_name,
         details=body,
+        has_had_birthday=body.has_had_birthday,
         journal_key_id=body.journal_key_id,
         now=now,
     )

@@ -21,6 +21,11 @@ Sport = Annotated[str, TextLimit(1, 40, trim=True)]
 ReminderTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 TimeZoneName = Annotated[str, TextLimit(1, 64), AfterValidator(_check_time_zone)]
 JournalKeyId = Annotated[str, Field(pattern=r"^[0-9a-f]{32}$")]
+AdultRole = Literal[Role.PARENT, Role.COACH]
+HasHadBirthday = Annotated[
+    bool | None,
+    Field(description="Ask in the year of the 13th birthday. No answer counts as under 13."),
+]
 
 
 class AthleteDetails(Schema):
@@ -35,6 +40,7 @@ class AthleteDetails(Schema):
 class AthleteProfile(AthleteDetails):
     start_date: LocalDate
     journal_key_id: JournalKeyId | None
+    is_under_13: bool
 
 
 class Account(Schema):
@@ -51,11 +57,12 @@ class Account(Schema):
 class AthleteOnboarding(AthleteDetails):
     display_name: DisplayName
     journal_key_id: JournalKeyId
+    has_had_birthday: HasHadBirthday = None
 
 
 class AdultOnboarding(Schema):
     display_name: DisplayName
-    role: Literal[Role.PARENT, Role.COACH]
+    role: AdultRole
 
 
 class AccountUpdate(Schema):
@@ -64,6 +71,7 @@ class AccountUpdate(Schema):
     display_name: DisplayName | None = None
     alert_emails_enabled: bool | None = None
     birth_year: int | None = None
+    has_had_birthday: HasHadBirthday = None
     sport: Sport | None = None
     level: Level | None = None
     morning_reminder: ReminderTime | None = None

@@ -5,7 +5,13 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.accounts.models import Athlete, Role, User
+from app.accounts.age import check_birth_year, is_under_13
+from app.alerts.schedule import get_next_alert_time
+from app.families.consent import update_upload_pause
+from app.links import service as links
+from app.links.access import lock_athlete
+from app.scoring.calendar import get_local_date
+from app.accounts.models import Athlete, Level, Role, User
 from app.accounts.schemas import (
     Account,
     AccountUpdate,
@@ -20,8 +26,6 @@ from app.events.service import Topic, publish
 from app.records.models.sync import SyncCounter
 from app.scoring.calendar import get_local_date
 
-MIN_ATHLETE_AGE = 5
-MAX_ATHLETE_AGE = 30
 PROFILE_FIELDS = set(AthleteDetails.model_fields)
 
 
@@ -77,16 +81,21 @@ async def onboard_athlete(
     details: AthleteDetails,
     journal_key_id: str | None,
     now: datetime,
+    has_had_birthday: bool | None = None,
 ) -> None:
-    start_date = get_local_date(now, details.timezone)
-    _check_birth_year(details.birth_year, current_year=start_date.year)
     await assign_role(db, user_id=user_id, role=Role.ATHLETE, display_name=display_name)
-    profile_values = details.model_dump(include=PROFILE_FIELDS, by_alias=False)
-    db.add(
-        Athlete(
-            user_id=user_id, start_date=start_date, journal_key_id=journal_key_id, **profile_values
-        )
+    athlete = Athlete(
+        user_id=user_id,
+        start_date=get_local_date(now, details.timezone),
+        journal_key_id=journal_key_id,
+        alerts_due_at=get_next_alert_time(now, details.timezone),
+        **details.model_dump(include=PROFILE_FIELDS, by_alias=False),
     )
+    await set_age(
+        db, athlete, birth_year=details.birth_year, has_had_birthday=has_had_birthday, now=now
+    )
+    _check_level(await get_user(db, user_id=user_id), athlete)
+    db.add(athlete)
     db.add(SyncCounter(athlete_id=user_id))
     await start_trial(db, user_id=user_id, now=now)
 
@@ -95,17 +104,64 @@ async def update_account(
     db: AsyncSession, *, user_id: UUID, update: AccountUpdate, now: datetime
 ) -> None:
     user = await get_user(db, user_id=user_id, lock=True)
-    athlete = await db.get(Athlete, user_id)
-    changes = update.model_dump(exclude_none=True, by_alias=False)
-    if athlete is None and changes.keys() & PROFILE_FIELDS:
+    if athlete := await db.get(Athlete, user_id):
+        await _update_profile(db, user=user, athlete=athlete, update=update, now=now)
+    elif update.model_dump(include=PROFILE_FIELDS, exclude_none=True):
         raise ApiError(ErrorCode.FORBIDDEN, "Only an athlete has a profile.")
-    # An unchanged year stays valid after the athlete has passed the age limit.
-    if athlete and update.birth_year is not None and update.birth_year != athlete.birth_year:
-        _check_birth_year(update.birth_year, current_year=now.year)
+    _copy_fields(update, user, {"display_name", "alert_emails_enabled"})
 
-    for name, value in changes.items():
-        setattr(athlete if name in PROFILE_FIELDS else user, name, value)
     await publish(db, Topic.ACCOUNT, [user_id])
+    linked_user_ids = await links.list_linked_user_ids(db, user_id=user_id)
+    for topic in (Topic.LINKS, Topic.REPORTS):
+        await publish(db, topic, linked_user_ids)
+
+
+async def _update_profile(
+    db: AsyncSession, *, user: User, athlete: Athlete, update: AccountUpdate, now: datetime
+) -> None:
+    # An unchanged year stays valid after the athlete has passed the age limit.
+    if update.birth_year is not None and update.birth_year != athlete.birth_year:
+        if athlete.is_under_13 and update.birth_year < athlete.birth_year:
+            raise ApiError(ErrorCode.BIRTH_YEAR_LOCKED)
+        has_had_birthday = update.has_had_birthday and not athlete.is_under_13
+        await set_age(
+            db, athlete, birth_year=update.birth_year, has_had_birthday=has_had_birthday, now=now
+        )
+    _copy_fields(update, athlete, PROFILE_FIELDS)
+
+    if update.timezone and athlete.alerts_due_at > now:
+        athlete.alerts_due_at = get_next_alert_time(now, update.timezone)
+    _check_level(user, athlete)
+    if update.level == Level.PRO:
+        await links.disconnect_athlete(db, athlete=athlete, removed_by=user.id, now=now)
+
+
+async def set_age(
+    db: AsyncSession,
+    athlete: Athlete,
+    *,
+    birth_year: int,
+    has_had_birthday: bool | None,
+    now: datetime,
+) -> None:
+    current_year = get_local_date(now, athlete.timezone).year
+    check_birth_year(birth_year, current_year=current_year)
+    athlete.birth_year = birth_year
+    athlete.is_under_13 = is_under_13(
+        birth_year, has_had_birthday=has_had_birthday, current_year=current_year
+    )
+    await update_upload_pause(db, athlete=athlete)
+
+
+def _check_level(user: User, athlete: Athlete) -> None:
+    # Pro allows no linked parent, whom these athletes need for consent or for signing in.
+    if athlete.level == Level.PRO and (athlete.is_under_13 or user.email is None):
+        raise ApiError(ErrorCode.PRO_UNAVAILABLE)
+
+
+def _copy_fields(update: AccountUpdate, target: User | Athlete, names: set[str]) -> None:
+    for name, value in update.model_dump(include=names, exclude_none=True, by_alias=False).items():
+        setattr(target, name, value)
 
 
 async def replace_journal_key(db: AsyncSession, *, user_id: UUID, update: JournalKeyUpdate) -> None:
@@ -118,15 +174,13 @@ async def replace_journal_key(db: AsyncSession, *, user_id: UUID, update: Journa
     await publish(db, Topic.ACCOUNT, [user_id])
 
 
-async def delete_account(db: AsyncSession, *, user_id: UUID) -> None:
+async def delete_account(db: AsyncSession, *, user_id: UUID, deleted_by: UUID, now: datetime) -> None:
     """Delete the user. Foreign keys cascade to every row that references them."""
+    if await db.get(Athlete, user_id):
+        _, athlete = await lock_athlete(db, user_id)
+        await links.disconnect_athlete(db, athlete=athlete, removed_by=deleted_by, now=now)
+    else:
+        await links.disconnect_adult(db, adult_id=user_id, now=now)
     email = await db.scalar(delete(User).where(User.id == user_id).returning(User.email))
     await db.execute(delete(SignInCode).where(SignInCode.email == email))
     await publish(db, Topic.SESSIONS, [user_id])
-
-
-def _check_birth_year(birth_year: int, *, current_year: int) -> None:
-    min_year, max_year = current_year - MAX_ATHLETE_AGE, current_year - MIN_ATHLETE_AGE
-    if not min_year <= birth_year <= max_year:
-        message = f"birthYear must be between {min_year} and {max_year}"
-        raise ApiError(ErrorCode.VALIDATION_FAILED, fields={"birthYear": message})

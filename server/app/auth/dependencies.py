@@ -30,3 +30,5 @@ def require_caller(*roles: Role) -> Callable[..., Awaitable[Caller]]:
 CurrentUser = Annotated[Caller, Depends(require_caller())]
 CurrentAthlete = Annotated[Caller, Depends(require_caller(Role.ATHLETE))]
 CurrentAdult = Annotated[Caller, Depends(require_caller(Role.PARENT, Role.COACH))]
+CurrentParent = Annotated[Caller, Depends(require_caller(Role.PARENT))]
+CurrentCoach = Annotated[Caller, Depends(require_caller(Role.COACH))]

@@ -3,8 +3,9 @@ from fastapi import APIRouter
 from app.accounts.service import get_or_create_user_id
 from app.auth import service, sessions
 from app.auth.dependencies import CurrentUser
-from app.auth.schemas import CodeRequest, SignInResponse, VerifyRequest
+from app.auth.schemas import CodeRequest, SignedInPhoneList, SignInResponse, VerifyRequest
 from app.dependencies import ClientAddress, Context, Db, Now
+from app.paths import SessionId
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -47,3 +48,18 @@ async def verify_code(
 @router.post("/sign-out", status_code=204)
 async def sign_out(db: Db, caller: CurrentUser) -> None:
     await sessions.revoke_session(db, user_id=caller.user_id, session_id=caller.session_id)
+
+
+@router.get("/sessions")
+async def list_sessions(db: Db, caller: CurrentUser) -> SignedInPhoneList:
+    """The phones that are signed in to the caller's account. Live topic: `account`."""
+    phones = await sessions.list_sessions(
+        db, user_id=caller.user_id, current_session_id=caller.session_id
+    )
+    return SignedInPhoneList(phones=phones)
+
+
+@router.delete("/sessions/{sessionId}", status_code=204)
+async def revoke_session(session_id: SessionId, db: Db, caller: CurrentUser) -> None:
+    """Does nothing unless the session is the caller's own."""
+    await sessions.revoke_session(db, user_id=caller.user_id, session_id=session_id)

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.accounts.models import Role, User
 from app.accounts.service import get_account
 from app.auth.models import UserSession
-from app.auth.schemas import SignInResponse
+from app.auth.schemas import SignedInPhone, SignInResponse
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
 
@@ -23,6 +23,11 @@ class Caller:
     user_id: UUID
     role: Role | None
     uploads_paused: bool
+
+    def get_role(self) -> Role:
+        if self.role is None:
+            raise ApiError(ErrorCode.FORBIDDEN)
+        return self.role
 
 
 _sessions, _users = UserSession.__table__, User.__table__
@@ -44,6 +49,7 @@ async def start_session(
     session = UserSession(user_id=user_id, device_name=device_name or None, created_at=now)
     db.add(session)
     await db.flush()
+    await publish(db, Topic.ACCOUNT, [user_id])
     # No expiry claim: the session row decides, so that a phone left offline stays signed in.
     token = jwt.encode({"sid": str(session.id)}, secret_key.get_secret_value(), TOKEN_ALGORITHM)
     return SignInResponse(token=token, account=await get_account(db, user_id=user_id))
@@ -68,3 +74,23 @@ async def revoke_session(db: AsyncSession, *, user_id: UUID, session_id: UUID) -
         delete(UserSession).where(UserSession.id == session_id, UserSession.user_id == user_id)
     )
     await publish(db, Topic.SESSIONS, [user_id])
+    await publish(db, Topic.ACCOUNT, [user_id])
+
+
+async def list_sessions(
+    db: AsyncSession, *, user_id: UUID, current_session_id: UUID | None = None
+) -> list[SignedInPhone]:
+    sessions = await db.scalars(
+        select(UserSession)
+        .where(UserSession.user_id == user_id)
+        .order_by(UserSession.created_at.desc(), UserSession.id)
+    )
+    return [
+        SignedInPhone(
+            id=session.id,
+            device_name=session.device_name,
+            signed_in_at=session.created_at,
+            is_current=session.id == current_session_id,
+        )
+        for session in sessions
+    ]

@@ -1,0 +1,37 @@
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from app.accounts.age import CONSENT_AGE
+from app.accounts.models import Athlete, User
+from app.context import AppContext
+from app.database import match_any
+from app.events.service import Topic, publish
+
+BATCH_SIZE = 1000
+# The last time zone starts the new year this long after UTC.
+MAX_UTC_LAG = timedelta(hours=12)
+
+
+async def lift_age_restrictions(context: AppContext) -> None:
+    """End the under-13 rules for athletes whose year of the 13th birthday is over."""
+    current_year = (context.services.clock.get_now() - MAX_UTC_LAG).year
+    select_batch = (
+        select(User.id)
+        .join(Athlete, Athlete.user_id == User.id)
+        .where(Athlete.is_under_13, Athlete.birth_year < current_year - CONSENT_AGE)
+        .limit(BATCH_SIZE)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    while True:
+        async with context.session_factory.begin() as db:
+            ids = (await db.scalars(select_batch)).all()
+            if not ids:
+                return
+            await db.execute(
+                update(Athlete).where(match_any(Athlete.user_id, ids)).values(is_under_13=False)
+            )
+            await db.execute(
+                update(User).where(match_any(User.id, ids)).values(uploads_paused=False)
+            )
+            await publish(db, Topic.ACCOUNT, ids)
