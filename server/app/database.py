@@ -5,8 +5,22 @@ from typing import Any, ClassVar
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal
-from sqlalchemy import URL, DateTime, Double, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 

@@ -77,10 +77,16 @@ ERROR_DEFINITIONS: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.LIMIT_REACHED: (409, "The limit has been reached."),
     ErrorCode.NOTES_STOPPED: (403, "A parent has turned off your notes to this athlete."),
     ErrorCode.NOTE_ID_CONFLICT: (409, "This note was already sent with different text."),
-    ErrorCode.INVALID_TEAM_CODE: (404, "That team code is not valid. Ask your coach for the current one."),
+    ErrorCode.INVALID_TEAM_CODE: (
+        404,
+        "That team code is not valid. Ask your coach for the current one.",
+    ),
     ErrorCode.BIRTH_YEAR_LOCKED: (403, "Ask a linked parent to correct your birth year."),
-    ErrorCode.CHILD_DEPENDS_ON_PARENT: (409, "Your child signs in only through you. First hand them to another parent, "
-        "add their email or delete their account."),
+    ErrorCode.CHILD_DEPENDS_ON_PARENT: (
+        409,
+        "Your child signs in only through you. First hand them to another parent, "
+        "add their email or delete their account.",
+    ),
     ErrorCode.INVALID_EMAIL_CODE: (422, "That code is wrong or has expired."),
     ErrorCode.EMAIL_TAKEN: (409, "That email already has a Fivefold account."),
 }

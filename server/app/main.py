@@ -6,25 +6,25 @@ from pydantic.alias_generators import to_camel
 
 from app import health
 from app.accounts.router import router as accounts_router
+from app.alerts.router import router as alerts_router
 from app.auth.router import router as auth_router
 from app.content.router import router as content_router
 from app.context import AppContext, create_context
+from app.devices.router import router as devices_router
 from app.entitlements.router import router as entitlements_router
 from app.error_handlers import add_error_handlers
 from app.errors import ErrorResponse
 from app.events.router import router as events_router
-from app.jobs import create_scheduler
-from app.middleware import BodyLimitMiddleware, RequestLogMiddleware
-from app.records.router import router as records_router
-from app.alerts.router import router as alerts_router
-from app.devices.router import router as devices_router
 from app.families.router import router as families_router
+from app.jobs import create_scheduler
 from app.links.router import router as links_router
+from app.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from app.notes.router import router as notes_router
+from app.records.router import router as records_router
 from app.reports.router import router as reports_router
-from app.teams.router import router as teams_router
 from app.services import Services
 from app.settings import Settings
+from app.teams.router import router as teams_router
 
 ROUTERS = [
     records_router,

@@ -5,10 +5,10 @@ from pydantic import SecretStr
 from app.main import create_app
 from app.settings import Settings
 from dev.fakes import FakeServices
-from dev.routes import billing, clock, logins, messages
+from dev.routes import billing, clock, jobs, logins, messages
 
 DEV_SECRET_KEY = SecretStr("fivefold-development-only-secret-key")
-DEV_ROUTERS = [billing.router, clock.router, logins.router, messages.router]
+DEV_ROUTERS = [billing.router, clock.router, jobs.router, logins.router, messages.router]
 
 
 def create_dev_app(settings: Settings, services: FakeServices) -> FastAPI:

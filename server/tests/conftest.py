@@ -9,6 +9,7 @@ from fastapi.testclient import TestClient
 from sqlalchemy import create_engine, text
 from sqlalchemy.orm import Session
 
+from app.alerts.jobs import send_alerts, store_alerts
 from app.cli import cli
 from app.database import Base, parse_database_url
 from app.main import create_app
@@ -17,6 +18,7 @@ from app.settings import Settings
 from dev import databases
 from dev.fakes import create_fake_services
 from tests.factories import UserFactory
+from tests.link_factories import link_athlete
 from tests.smtp_listener import SmtpListener
 from tests.support import NOW, FrozenClock
 
@@ -135,3 +137,37 @@ def smtp_listener():
         Thread(target=listener.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield listener
         listener.shutdown()
+
+
+@pytest.fixture
+def parent(users):
+    return users.create_parent()
+
+
+@pytest.fixture
+def coach(users):
+    return users.create_coach()
+
+
+@pytest.fixture
+def parent_link(athlete, parent):
+    return link_athlete(athlete, parent)
+
+
+@pytest.fixture
+def coach_link(athlete, coach):
+    return link_athlete(athlete, coach)
+
+
+@pytest.fixture
+def run_job(client, context):
+    return lambda job: client.portal.call(job, context)
+
+
+@pytest.fixture
+def run_alert_job(run_job):
+    def store_and_send_alerts():
+        run_job(store_alerts)
+        run_job(send_alerts)
+
+    return store_and_send_alerts

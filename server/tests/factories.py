@@ -1,5 +1,5 @@
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import partialmethod
 from uuid import UUID, uuid4
 
@@ -34,6 +34,8 @@ class SignedInUser:
     id: UUID
     email: str | None
     token: str
+    # Further ids whose rows must go with the account, for the deletion tests.
+    owned_ids: list[UUID] = field(default_factory=list)
 
     def request(self, method, path, **options):
         headers = {"Authorization": f"Bearer {self.token}", **options.pop("headers", {})}

@@ -12,9 +12,7 @@ CONSENT_AGE = 13
 ADULT_AGE = 18
 
 
-def check_birth_year(
-    birth_year: int, *, current_year: int, max_age: int = MAX_ATHLETE_AGE
-) -> None:
+def check_birth_year(birth_year: int, *, current_year: int, max_age: int = MAX_ATHLETE_AGE) -> None:
     min_year, max_year = current_year - max_age, current_year - MIN_ATHLETE_AGE
     if not min_year <= birth_year <= max_year:
         message = f"birthYear must be between {min_year} and {max_year}"

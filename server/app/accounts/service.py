@@ -6,11 +6,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.age import check_birth_year, is_under_13
-from app.alerts.schedule import get_next_alert_time
-from app.families.consent import update_upload_pause
-from app.links import service as links
-from app.links.access import lock_athlete
-from app.scoring.calendar import get_local_date
 from app.accounts.models import Athlete, Level, Role, User
 from app.accounts.schemas import (
     Account,
@@ -19,10 +14,14 @@ from app.accounts.schemas import (
     AthleteProfile,
     JournalKeyUpdate,
 )
+from app.alerts.schedule import get_next_alert_time
 from app.auth.models import SignInCode
 from app.entitlements.service import start_trial
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
+from app.families.consent import update_upload_pause
+from app.links import service as links
+from app.links.access import lock_athlete
 from app.records.models.sync import SyncCounter
 from app.scoring.calendar import get_local_date
 
@@ -174,7 +173,9 @@ async def replace_journal_key(db: AsyncSession, *, user_id: UUID, update: Journa
     await publish(db, Topic.ACCOUNT, [user_id])
 
 
-async def delete_account(db: AsyncSession, *, user_id: UUID, deleted_by: UUID, now: datetime) -> None:
+async def delete_account(
+    db: AsyncSession, *, user_id: UUID, deleted_by: UUID, now: datetime
+) -> None:
     """Delete the user. Foreign keys cascade to every row that references them."""
     if await db.get(Athlete, user_id):
         _, athlete = await lock_athlete(db, user_id)

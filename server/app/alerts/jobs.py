@@ -79,9 +79,10 @@ async def _take_alerts(db: AsyncSession, adult_ids: list[UUID]) -> dict[UUID, li
         .execution_options(dml_strategy="core_only")
     )
     alerts_by_adult_id = defaultdict(list)
-    for adult_id, is_muted, *fields in sorted(rows, key=lambda row: row.display_name):
-        if not is_muted:
-            alerts_by_adult_id[adult_id].append(AlertSummary(*fields))
+    for row in sorted(rows, key=lambda row: row.display_name):
+        if not row.is_muted:
+            summary = AlertSummary(row.athlete_id, row.display_name, row.date, row.missed_day_count)
+            alerts_by_adult_id[row.adult_id].append(summary)
     return alerts_by_adult_id
 
 

@@ -1,14 +1,16 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import ColumnElement, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.database import match_any
 from app.entitlements.models import Club, ClubCode, EntitlementSource, Grant
 from app.entitlements.schemas import Entitlement, Plan, PlanList
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
+from app.links.models import Link
 from app.services import VerifiedPurchase
 from app.settings import Settings
 
@@ -54,12 +56,16 @@ async def start_trial(db: AsyncSession, *, user_id: UUID, now: datetime) -> None
 
 
 async def get_entitlement(db: AsyncSession, *, user_id: UUID, now: datetime) -> Entitlement:
-    """Describe the user's grant that lasts longest, whether or not it has ended."""
+    """Describe the grant that lasts longest, whether or not it has ended.
+
+    An adult has no grants, and is covered by those of every linked athlete.
+    """
+    linked_athlete_ids = select(Link.athlete_id).where(Link.adult_id == user_id)
     result = await db.execute(
         select(Grant, Club.name)
         .outerjoin(ClubCode, ClubCode.id == Grant.club_code_id)
         .outerjoin(Club, Club.id == ClubCode.club_id)
-        .where(Grant.user_id == user_id)
+        .where(Grant.user_id.in_(linked_athlete_ids.union_all(select(literal(user_id)))))
         .order_by(Grant.expires_at.desc().nulls_first(), Grant.created_at.desc())
         .limit(1)
     )
@@ -67,12 +73,13 @@ async def get_entitlement(db: AsyncSession, *, user_id: UUID, now: datetime) -> 
     if row is None:
         return NO_ENTITLEMENT
     grant, club_name = row
+    is_own = grant.user_id == user_id
     return Entitlement(
         source=grant.source,
         active=is_active(grant.expires_at, now),
         expires_at=grant.expires_at,
-        club_name=club_name,
-        plan_id=grant.plan_id,
+        club_name=club_name if is_own else None,
+        plan_id=grant.plan_id if is_own else None,
     )
 
 
@@ -117,7 +124,10 @@ def match_active_grants(now: datetime) -> ColumnElement[bool]:
 
 
 async def publish_entitlement_change(db: AsyncSession, *, athlete_ids: list[UUID]) -> None:
-    await publish(db, Topic.ENTITLEMENT, athlete_ids)
+    adult_ids = await db.scalars(
+        select(Link.adult_id).where(match_any(Link.athlete_id, athlete_ids))
+    )
+    await publish(db, Topic.ENTITLEMENT, [*athlete_ids, *adult_ids])
 
 
 async def require_entitlement(db: AsyncSession, *, user_id: UUID, now: datetime) -> None:

@@ -114,7 +114,7 @@ async def _needs_guardian(db: AsyncSession, athlete_id: UUID) -> bool:
 
 
 async def set_muted(db: AsyncSession, *, link_id: UUID, adult_id: UUID, is_muted: bool) -> Link:
-    link = await db.scalar(
+    link: Link | None = await db.scalar(
         update(Link)
         .where(Link.id == link_id, Link.adult_id == adult_id)
         .values(is_muted=is_muted)

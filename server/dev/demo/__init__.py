@@ -5,10 +5,10 @@ histories up to yesterday and leaves what a developer has changed.
 """
 
 from app.context import AppContext
-from dev.demo import athletes, club
+from dev.demo import athletes, club, family, teams
 from dev.demo.seeder import DemoLogin, Seeder
 
-SCENARIOS = [club, athletes]
+SCENARIOS = [club, athletes, family, teams]
 DEMO_LOGINS: list[DemoLogin] = [login for scenario in SCENARIOS for login in scenario.LOGINS]
 
 

@@ -55,6 +55,7 @@ class Habits:
     missed_day_count: int = 0
     # The first and last day of a time away, counted from onboarding.
     away_offsets: tuple[int, int] | None = None
+    includes_today: bool = False
 
 
 def generate_history(athlete: DemoAthlete, habits: Habits) -> list[DemoRecord]:
@@ -68,6 +69,8 @@ def generate_history(athlete: DemoAthlete, habits: Habits) -> list[DemoRecord]:
 
     streaks: dict[str, int] = {}
     day_count = (athlete.today - athlete.start_date).days - habits.missed_day_count
+    if habits.includes_today:
+        day_count += 1
     for offset in range(day_count):
         day = athlete.start_date + timedelta(offset)
         if day in away_days:

@@ -5,13 +5,18 @@ from typing import Any
 from uuid import UUID, uuid4, uuid5
 from zoneinfo import ZoneInfo
 
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from tzlocal import get_localzone_name
 
 from app.accounts import service as accounts
-from app.accounts.models import Athlete, Level, Role
+from app.accounts.models import Athlete, Level, Role, User
 from app.accounts.schemas import AthleteDetails
 from app.entitlements.service import record_purchase
+from app.links import invites
+from app.links.models import Invite, Notice
+from app.notes import service as notes
+from app.notes.schemas import SendNoteRequest
 from app.records.registry import RECORD_SPECS
 from app.records.schemas.sync import RecordWrite
 from app.records.upload import store_records
@@ -85,10 +90,14 @@ class Seeder:
                 journal_key_id=None,
                 now=onboarded_at,
             )
+        return await self.load_athlete(user_id)
+
+    async def load_athlete(self, user_id: UUID) -> DemoAthlete:
+        user = await self.db.get_one(User, user_id)
         profile = await self.db.get_one(Athlete, user_id)
         timezone = ZoneInfo(profile.timezone)
         today = self.now.astimezone(timezone).date()
-        return DemoAthlete(user_id, login.display_name, profile.start_date, today, timezone)
+        return DemoAthlete(user_id, user.display_name, profile.start_date, today, timezone)
 
     async def add_subscription(self, athlete: DemoAthlete) -> None:
         purchase = VerifiedPurchase(f"demo-{athlete.id}", "annual", self.now + timedelta(days=200))
@@ -112,6 +121,36 @@ class Seeder:
             await store_records(
                 self.db, spec=spec, athlete_id=athlete.id, writes=writes, now=self.now
             )
+
+    async def add_link(self, athlete: DemoAthlete, *, adult_id: UUID, role: Role) -> None:
+        code = await invites.create_invite(self.db, athlete_id=athlete.id, now=self.now)
+        await invites.redeem_invite(
+            self.db,
+            invite=await self.db.get_one(Invite, code.id),
+            adult_id=adult_id,
+            adult_role=role,
+            has_consented=True,
+            now=self.now,
+        )
+
+    async def acknowledge_links(self, *, adult_id: UUID) -> None:
+        await self.db.execute(delete(Notice).where(Notice.other_user_id == adult_id))
+
+    async def add_note(
+        self, athlete: DemoAthlete, *, adult_id: UUID, body: str, days_ago: int
+    ) -> None:
+        """Add a note, which the athlete has read unless it was sent today."""
+        request = SendNoteRequest(id=uuid4(), athlete_id=athlete.id, body=body)
+        sent_at = self.now - timedelta(days=days_ago)
+        await notes.send_note(self.db, adult_id=adult_id, request=request, now=sent_at)
+        if days_ago:
+            read_at = sent_at + timedelta(hours=1)
+            await notes.mark_note_read(
+                self.db, note_id=request.id, athlete_id=athlete.id, now=read_at
+            )
+
+    async def has_user(self, login: DemoLogin) -> bool:
+        return await self.db.scalar(select(User.id).where(User.email == login.email)) is not None
 
     async def _add_user(self, login: DemoLogin, created_at: datetime) -> tuple[UUID, bool]:
         """Return the user's id, and whether they have yet to onboard."""

@@ -1,8 +1,20 @@
+from datetime import timedelta
+
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from app.entitlements.clubs import create_club, create_club_code
+from app.links.models import Link
 from app.records.enums import RecordType
+from tests.link_factories import (
+    add_child,
+    add_member,
+    create_team,
+    link_athlete,
+    request_to_join,
+    send_note,
+    stop_notes,
+)
 from tests.support import NOW, NOW_MS, get_error
 
 # The tables that hold nothing about any one user. Every other table must be filled below.
@@ -24,7 +36,8 @@ def list_tables(db):
 
 def find_tables_that_mention(db, *users):
     """Search whole rows as text, so that a column without a foreign key is found too."""
-    patterns = [f"%{value}%" for user in users for value in (user.id, user.email) if value]
+    values = [value for user in users for value in (user.id, user.email, *user.owned_ids)]
+    patterns = [f"%{value}%" for value in values if value]
     return {
         name
         for name in list_tables(db)
@@ -50,17 +63,32 @@ def club_code(run_in_transaction, settings):
 
 
 @pytest.fixture
-def create_active_users(users, client):
+def create_active_users(users, client, db, clock, run_alert_job):
     """Create an athlete and their adults, with rows in every personal table between them."""
 
     def create_users_and_fill_tables():
-        athlete = users.create_athlete()
+        clock.set_now(NOW - timedelta(days=1))
+        athlete, parent, coach = users.create_athlete(), users.create_parent(), users.create_coach()
+        clock.set_now(NOW)
+        link_athlete(athlete, parent)
+        team = create_team(coach)
+        coach_link_id = add_member(team, athlete, coach)
+        request_to_join(create_team(coach), athlete)
+        child = add_child(parent)
+        parent.post(f"/children/{child.id}/sign-in-code")
+        send_note(coach, athlete)
+        stop_notes(parent, athlete, coach_link_id)
+        run_alert_job()
+        coach.get("/athletes")
+        coach.put("/device", json={"token": str(coach.id)})
+        for adult in (parent, coach):
+            adult.owned_ids = list(db.scalars(select(Link.id).where(Link.adult_id == adult.id)))
         for record_type in RecordType:
             # A future timestamp also fills clamped_mutations.
             athlete.save(record_type, updated_at=NOW_MS + 1000)
         athlete.post("/entitlements/club", json={"code": CLUB_CODE})
         client.post("/auth/request-code", json={"email": athlete.email})
-        return [athlete]
+        return [athlete, child, parent, coach]
 
     return create_users_and_fill_tables
 
