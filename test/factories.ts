@@ -24,6 +24,7 @@ export function createProfile(overrides: Partial<AthleteProfile> = {}): AthleteP
     timezone: 'America/New_York',
     startDate: '2027-01-01',
     journalKeyId: null,
+    isUnder13: false,
     ...overrides,
   };
 }

@@ -12,7 +12,7 @@ def test_athlete_onboarding_returns_the_profile(users):
     account = users.sign_in().post("/account/athlete", json=body).json()
 
     assert (account["role"], account["displayName"]) == ("athlete", body.pop("displayName"))
-    assert account["profile"] == {**body, "startDate": TODAY}
+    assert account["profile"] == {**body, "startDate": TODAY, "isUnder13": False}
 
 
 @pytest.mark.parametrize(
