@@ -1,3 +1,4 @@
 import {AddChildScreen} from '../../screens/families/AddChildScreen';
+import {ConsentScreen} from '../../screens/families/ConsentScreen';
 
-export const familyScreens = {AddChild: AddChildScreen};
+export const familyScreens = {AddChild: AddChildScreen, Consent: ConsentScreen};
