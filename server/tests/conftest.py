@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from app.alerts.jobs import send_alerts, store_alerts
 from app.cli import cli
 from app.database import Base, parse_database_url
+from app.events.service import Topic, publish
 from app.main import create_app
 from app.records.models.sync import SyncEpoch
 from app.settings import Settings
@@ -171,3 +172,22 @@ def run_alert_job(run_job):
         run_job(send_alerts)
 
     return store_and_send_alerts
+
+
+@pytest.fixture
+def collect_topics(run_in_transaction):
+    """Return the topics that `user`'s phone receives while `action` runs."""
+
+    def run_and_collect(user, action, *, marker=Topic.RECORDS):
+        with user.open_events() as socket:
+            action()
+            topics = set()
+            # Topics that are pending together arrive in alphabetical order, so the first marker
+            # can overtake some. The second cannot.
+            for _ in range(2):
+                run_in_transaction(publish, topic=marker, user_ids=[user.id])
+                while (topic := socket.receive_json()["topic"]) != marker:
+                    topics.add(topic)
+            return topics
+
+    return run_and_collect

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, or_, select, update
+from sqlalchemy import ColumnElement, delete, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -85,7 +85,6 @@ async def create_link(
     await _check_link_limits(db, athlete_id=athlete_id, adult_id=adult_id)
 
     link = Link(athlete_id=athlete_id, adult_id=adult_id, adult_role=adult_role, created_at=now)
-    link.is_guardian = adult_role == Role.PARENT and await _needs_guardian(db, athlete_id)
     db.add(link)
     db.add(
         Notice(
@@ -93,6 +92,7 @@ async def create_link(
         )
     )
     await db.flush()
+    await _ensure_guardian(db, athlete_id)
     await publish_link_change(db, athlete_id=athlete_id, changed_adult_ids=[adult_id])
     return link
 
@@ -106,11 +106,17 @@ async def _check_link_limits(db: AsyncSession, *, athlete_id: UUID, adult_id: UU
             raise ApiError(ErrorCode.LIMIT_REACHED, message.format(f"at most {limit}"))
 
 
-async def _needs_guardian(db: AsyncSession, athlete_id: UUID) -> bool:
-    """Tell whether the athlete has neither an email address nor a parent to sign them in."""
-    has_guardian = exists().where(Link.athlete_id == athlete_id, Link.is_guardian)
-    statement = select(User.email.is_(None) & ~has_guardian).where(User.id == athlete_id)
-    return bool(await db.scalar(statement))
+async def _ensure_guardian(db: AsyncSession, athlete_id: UUID) -> None:
+    """An athlete without an email address signs in through a parent: by default, the first."""
+    link = await db.scalar(
+        select(Link)
+        .join(User, User.id == Link.athlete_id)
+        .where(User.id == athlete_id, User.email.is_(None), Link.adult_role == Role.PARENT)
+        .order_by(Link.is_guardian.desc(), Link.created_at)
+        .limit(1)
+    )
+    if link:
+        link.is_guardian = True
 
 
 async def set_muted(db: AsyncSession, *, link_id: UUID, adult_id: UUID, is_muted: bool) -> Link:
@@ -176,6 +182,7 @@ async def delete_links(
             for link in links
             if link.adult_role == Role.PARENT and link.adult_id != removed_by
         )
+    await _ensure_guardian(db, athlete_id)
     await update_upload_pause(db, athlete=athlete)
     await publish_link_change(db, athlete_id=athlete_id, changed_adult_ids=adult_ids)
 

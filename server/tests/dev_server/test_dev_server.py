@@ -1,3 +1,5 @@
+from datetime import datetime, timedelta
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -5,9 +7,13 @@ from dev.databases import DatabaseSetupError, create_database_if_missing
 from dev.demo import DEMO_LOGINS, seed_demo_data
 from dev.demo.athletes import VARSITY_LOGIN
 from dev.demo.club import CLUB_CODE
+from dev.demo.family import PARENT_LOGIN
+from dev.demo.teams import COACH_LOGIN, MISSED_DAY_COUNTS
 from dev.fakes import OffsetClock, create_fake_services
 from dev.main import create_dev_app
 from tests.factories import SignedInUser
+from tests.link_factories import link_athlete
+from tests.support import NOW
 
 
 @pytest.fixture
@@ -87,3 +93,30 @@ def test_missing_database_server_names_the_fix_in_one_line(monkeypatch, tmp_path
 
     with pytest.raises(DatabaseSetupError, match=r"\AStart PostgreSQL.*DATABASE_URL.*\Z"):
         create_database_if_missing("fivefold_dev")
+
+
+def test_demo_adults_have_their_athletes_and_alerts(dev_client):
+    # Noon in this computer's time zone, which the demo athletes take.
+    dev_client.put("/dev/clock", json={"now": datetime(2027, 1, 13, 12).astimezone().isoformat()})
+    seed(dev_client)
+
+    rosters = [
+        sign_in(dev_client, login.email).get("/athletes").json()
+        for login in (PARENT_LOGIN, COACH_LOGIN)
+    ]
+
+    assert [(roster["athleteCount"], roster["alertCount"]) for roster in rosters] == [
+        (3, 1),
+        (40, len(MISSED_DAY_COUNTS)),
+    ]
+
+
+def test_alert_job_runs_again_after_the_clock_moves_back(dev_client, athlete, parent):
+    link_athlete(athlete, parent)
+    parent.put("/device", json={"token": "phone"})
+
+    for day_count in (5, 1):
+        dev_client.put("/dev/clock", json={"now": (NOW + timedelta(day_count)).isoformat()})
+        dev_client.post("/dev/jobs/alerts")
+
+    assert len(dev_client.get("/dev/pushes").json()) == 2
