@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {AppText} from '../../src/components/AppText';
 import {Card} from '../../src/components/Card';
 import {ListRow} from '../../src/components/ListRow';
+import {DEMO_JOURNAL_SECRET, ensureDemoJournal} from '../demoJournal';
 import {fetchDemoLogins, signInWithoutCode} from '../devApi';
 import {installSession} from '../installSession';
 import type {SectionProps} from './sectionProps';
@@ -14,7 +15,13 @@ export function LoginSection({services, restartApp}: SectionProps): ReactElement
   });
 
   async function signIn(email: string): Promise<void> {
-    await installSession(services, await signInWithoutCode(services.devClient, email));
+    const session = await signInWithoutCode(services.devClient, email);
+    const account = await ensureDemoJournal(services.apiUrl, session);
+    await installSession(
+      services,
+      {...session, account},
+      account.profile ? DEMO_JOURNAL_SECRET : undefined,
+    );
     await restartApp();
   }
 
