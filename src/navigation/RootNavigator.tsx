@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {OverlayProvider} from '../components/OverlayProvider';
 import {useServices} from '../hooks/session/useServices';
+import {Reminders} from '../screens/reminders/Reminders';
 import {useNavigationTheme} from '../theme/useNavigationTheme';
 import {RootStack} from './RootStack';
 
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement {
       onReady={() => display.hideLaunchScreen()}>
       <OverlayProvider DateTimePicker={DateTimePicker}>
         <RootStackNavigator />
+        <Reminders />
       </OverlayProvider>
     </NavigationContainer>
   );

@@ -1,6 +1,13 @@
+import {SignInCodeScreen} from '../../screens/auth/SignInCodeScreen';
 import {WelcomeScreen} from '../../screens/auth/WelcomeScreen';
+import {AdultOnboardingScreen} from '../../screens/onboarding/AdultOnboardingScreen';
+import {AthleteOnboardingScreen} from '../../screens/onboarding/AthleteOnboardingScreen';
 import {RoleChoiceScreen} from '../../screens/onboarding/RoleChoiceScreen';
 
-export const authScreens = {Welcome: WelcomeScreen};
+export const authScreens = {Welcome: WelcomeScreen, SignInCode: SignInCodeScreen};
 
-export const onboardingScreens = {RoleChoice: RoleChoiceScreen};
+export const onboardingScreens = {
+  RoleChoice: RoleChoiceScreen,
+  AthleteOnboarding: AthleteOnboardingScreen,
+  AdultOnboarding: AdultOnboardingScreen,
+};

@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
 import {Screen} from '../../components/Screen';
+import {usePullToRefresh} from '../../hooks/sync/usePullToRefresh';
 import {TrialBanner} from '../billing/TrialBanner';
+import {DailyStandard} from '../checkIn/DailyStandard';
+import {FinishYesterdayCard} from '../checkIn/FinishYesterdayCard';
 import {ConnectCard} from '../connections/ConnectCard';
 import {ConsentBanner} from '../families/ConsentBanner';
 import {FuelCard} from '../fuel/FuelCard';
@@ -8,23 +11,37 @@ import {WeekGoalCard} from '../goals/WeekGoalCard';
 import {SupportCard} from '../mindset/SupportCard';
 import {UnreadNotes} from '../notes/UnreadNotes';
 import {ScoreHero} from '../progress/ScoreHero';
+import {NotificationsOffBanner} from '../reminders/NotificationsOffBanner';
 import {RoutineCards} from '../routines/RoutineCards';
 import {DayStatusCard} from '../seasons/DayStatusCard';
 import {WeeklyReviewCard} from '../seasons/WeeklyReviewCard';
 import {TrainingCard} from '../training/TrainingCard';
+import {MorningStartCard} from './MorningStartCard';
+import {SyncStatus} from './SyncStatus';
+import {TimeZoneBanner} from './TimeZoneBanner';
+import {TodayHeader} from './TodayHeader';
 
+/** Each card reads its own data, so that a change in one re-renders no other. */
 export function TodayScreen(): ReactElement {
   return (
-    <Screen>
+    <Screen {...usePullToRefresh()}>
+      <TodayHeader />
+      <SyncStatus />
+      <TimeZoneBanner />
+      <NotificationsOffBanner isDismissible />
       <ConsentBanner />
       <ScoreHero />
       <UnreadNotes />
-      <SupportCard />
+      <FinishYesterdayCard visibleWhen="missed" />
       <WeeklyReviewCard />
+      <MorningStartCard />
+      <DailyStandard />
+      <SupportCard />
       <RoutineCards />
       <TrainingCard />
       <FuelCard />
       <DayStatusCard />
+      <FinishYesterdayCard visibleWhen="settled" />
       <WeekGoalCard />
       <ConnectCard />
       <TrialBanner />

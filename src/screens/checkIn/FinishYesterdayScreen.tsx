@@ -1,0 +1,39 @@
+import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useEditableYesterday} from '../../hooks/checkIn/useEditableYesterday';
+import type {LocalDate} from '../../models/calendar';
+import {CheckInCard} from './CheckInCard';
+import {formatWeekday} from './formatWeekday';
+
+export function FinishYesterdayScreen({route}: StaticScreenProps<{date: LocalDate}>): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {date} = route.params;
+  const isEditable = useEditableYesterday() === date;
+  const weekday = formatWeekday(date);
+  const header = <ScreenHeader title={t('checkIn.yesterday.screenTitle', {weekday})} />;
+
+  if (!isEditable) {
+    return (
+      <Screen isCentered header={header}>
+        <EmptyState
+          illustration="routines"
+          title={t('checkIn.yesterday.closedTitle', {weekday})}
+          message={t('checkIn.yesterday.closedMessage')}
+          action={{label: t('checkIn.yesterday.closedAction'), onPress: () => navigation.goBack()}}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <Banner icon="clock" message={t('checkIn.yesterday.notice', {weekday})} />
+      <CheckInCard date={date} />
+    </Screen>
+  );
+}
