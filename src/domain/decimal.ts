@@ -15,3 +15,7 @@ export function roundToMillionths(value: number): number {
 export function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+export function clampValue(value: number, {min, max}: {min: number; max: number}): number {
+  return Math.min(max, Math.max(min, value));
+}

@@ -23,6 +23,8 @@ export const MAX_NOTE_LENGTH = 280;
 export const MAX_AWAY_DAY_COUNT = 30;
 export const MAX_COURSE_COUNT = 100;
 export const MAX_SCHEDULE_COUNT = 1000;
+/** Archived items do not count. */
+export const MAX_ITEM_COUNTS = {routineItems: 40, trainingItems: 20} as const;
 
 export const AGE_RANGE = {min: 5, max: 30, step: 1} satisfies NumberRange;
 export const RATING_RANGE = {min: 1, max: 5, step: 1} satisfies NumberRange;

@@ -8,6 +8,7 @@ import families from './families.json';
 import fuel from './fuel.json';
 import goals from './goals.json';
 import gpa from './gpa.json';
+import habits from './habits.json';
 import journal from './journal.json';
 import mindset from './mindset.json';
 import notes from './notes.json';
@@ -35,6 +36,7 @@ export const en = {
   fuel,
   goals,
   gpa,
+  habits,
   journal,
   mindset,
   notes,

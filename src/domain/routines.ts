@@ -1,0 +1,41 @@
+import type {LocalDate, LocalTime} from '../models/calendar';
+import type {RecordReader, RoutineItem} from '../models/records';
+import {getNextOrder, type ItemChange} from './items';
+import {applyScheduleChange} from './schedule';
+
+export type RoutineSlot = RoutineItem['slot'];
+export const ROUTINE_SLOTS = ['morning', 'night'] as const satisfies RoutineSlot[];
+
+const NIGHT_START_TIME: LocalTime = '17:00';
+
+export interface RoutineDraft {
+  title: string;
+  slot: RoutineSlot;
+  weekdays: number[];
+}
+
+/** Lists both slots, starting with the one that is current at `localTime`. */
+export function listSlotsByTime(localTime: LocalTime): RoutineSlot[] {
+  return localTime < NIGHT_START_TIME ? ['morning', 'night'] : ['night', 'morning'];
+}
+
+/** Creates or updates the item `id` from `today` on. A new or moved item goes last in its slot. */
+export function createRoutineChange(
+  reader: RecordReader,
+  id: string,
+  {title, slot, weekdays}: RoutineDraft,
+  today: LocalDate,
+): ItemChange {
+  const item = reader.get('routineItems', id);
+  return {
+    type: 'routineItems',
+    id,
+    data: {
+      title,
+      slot,
+      order: item?.slot === slot ? item.order : getNextOrder(reader, 'routineItems'),
+      archivedOn: item?.archivedOn ?? null,
+      schedules: applyScheduleChange(item?.schedules ?? [], {effectiveFrom: today, weekdays}),
+    },
+  };
+}

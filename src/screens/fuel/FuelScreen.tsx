@@ -1,0 +1,57 @@
+import type {StaticScreenProps} from '@react-navigation/native';
+import {format} from 'date-fns/format';
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {getEditableDates, toDisplayDate} from '../../domain/calendar';
+import {getFuelLog} from '../../domain/fuel';
+import {FUEL_FIELDS} from '../../domain/score';
+import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
+import {useCurrentMinute, useToday} from '../../hooks/clock/useClock';
+import {useLogFuel} from '../../hooks/fuel/useLogFuel';
+import {useRecords} from '../../hooks/records/useRecords';
+import type {LocalDate} from '../../models/calendar';
+import type {FuelLog} from '../../models/records';
+import {ReadOnlyBanner} from '../billing/ReadOnlyBanner';
+import {FuelMeter} from './FuelMeter';
+import {SleepSheet} from './SleepSheet';
+
+/** Edits the fuel of `date` while that is open to editing, and otherwise today's. */
+export function FuelScreen({route}: StaticScreenProps<{date?: LocalDate}>): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {localTime} = useCurrentMinute();
+  const date = getEditableDates(today, localTime).find(day => day === route.params.date) ?? today;
+  const {runIfEntitled} = useFeatureGate('fuel');
+  const log = useRecords(records => getFuelLog(records, date));
+  const logFuel = useLogFuel();
+  const [editedLog, setEditedLog] = useState<FuelLog | null>(null);
+
+  const dateText = <AppText tone="secondary">{format(toDisplayDate(date), 'EEE, MMM d')}</AppText>;
+
+  return (
+    <Screen header={<ScreenHeader title={t('fuel.title')} trailing={dateText} />}>
+      <ReadOnlyBanner feature="fuel" />
+      {FUEL_FIELDS.map(field => (
+        <FuelMeter
+          key={field}
+          field={field}
+          amount={log[field]}
+          onChangeBy={delta => runIfEntitled(() => logFuel(date, field, amount => amount + delta))}>
+          {field === 'sleepHours' && (
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('fuel.sleep.enter')}
+              onPress={() => runIfEntitled(() => setEditedLog(log))}
+            />
+          )}
+        </FuelMeter>
+      ))}
+      {editedLog && <SleepSheet log={editedLog} onClose={() => setEditedLog(null)} />}
+    </Screen>
+  );
+}

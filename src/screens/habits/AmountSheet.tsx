@@ -1,0 +1,91 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {type ReactElement, useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {z} from 'zod';
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {FormTextField} from '../../components/FormTextField';
+import {Sheet} from '../../components/Sheet';
+import {createDecimalSchema} from '../../domain/fields';
+import type {NumberRange} from '../../domain/limits';
+import {useConfirmDiscard} from '../shared/useDiscardGuard';
+
+interface AmountFormProps {
+  label: string;
+  hint: string;
+  suffix: string;
+  range: NumberRange;
+  initialAmount: number;
+  /** Amounts that one tap saves. */
+  presets: {label: string; amount: number}[];
+  /** Resolves to false if the amount was not stored, which keeps the sheet open. */
+  onSave: (amount: number) => Promise<boolean>;
+  onClose: () => void;
+}
+
+function AmountForm({
+  range,
+  initialAmount,
+  presets,
+  onSave,
+  onClose,
+  onDirtyChange,
+  ...fieldProps
+}: AmountFormProps & {onDirtyChange: (isDirty: boolean) => void}): ReactElement {
+  const {t} = useTranslation();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(z.object({amount: createDecimalSchema(range)})),
+    defaultValues: {amount: initialAmount === 0 ? '' : String(initialAmount)},
+  });
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
+
+  async function saveAmount(amount: number): Promise<void> {
+    if (await onSave(amount)) {
+      onClose();
+    }
+  }
+  const submitForm = handleSubmit(({amount}) => saveAmount(amount));
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {presets.map(({label, amount}) => (
+          <Chip key={label} label={label} onPress={() => saveAmount(amount)} />
+        ))}
+      </View>
+      <FormTextField
+        {...fieldProps}
+        control={control}
+        name="amount"
+        placeholder="0"
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </>
+  );
+}
+
+/** Asks for one number. It is open for as long as it is mounted. */
+export function AmountSheet({
+  title,
+  ...formProps
+}: AmountFormProps & {title: string}): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  const [hasDraft, setHasDraft] = useState(false);
+
+  async function requestClose(): Promise<void> {
+    if (!hasDraft || (await confirmDiscard())) {
+      formProps.onClose();
+    }
+  }
+
+  return (
+    <Sheet isOpen title={title} hasDraft={hasDraft} onClose={requestClose}>
+      <AmountForm {...formProps} onDirtyChange={setHasDraft} />
+    </Sheet>
+  );
+}
