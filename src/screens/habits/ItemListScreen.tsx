@@ -4,7 +4,6 @@ import {AccessibilityInfo} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -15,6 +14,7 @@ import {useReorderItems} from '../../hooks/habits/useReorderItems';
 import {useRecords} from '../../hooks/records/useRecords';
 import {useServices} from '../../hooks/session/useServices';
 import {ReadOnlyBanner} from '../billing/ReadOnlyBanner';
+import {ItemCountNote} from './ItemCountNote';
 import {ITEM_FEATURES} from './itemFeatures';
 import {SortableItemRow} from './SortableItemRow';
 
@@ -55,8 +55,7 @@ export function ItemListScreen<Type extends ItemType>({
   const [gridKey, setGridKey] = useState(0);
 
   const count = useRecords(records => listActiveItems(records, type).length);
-  const maxCount = MAX_ITEM_COUNTS[type];
-  const isFull = count >= maxCount;
+  const isFull = count >= MAX_ITEM_COUNTS[type];
 
   async function moveItem(item: ItemOfType<Type>, toIndex: number): Promise<void> {
     const ids = items.map(({id}) => id).filter(id => id !== item.id);
@@ -127,11 +126,7 @@ export function ItemListScreen<Type extends ItemType>({
           )}
         />
       )}
-      {count > 0 && (
-        <AppText variant="caption" tone={isFull ? 'warning' : 'secondary'} className="text-center">
-          {t(isFull ? 'habits.limits.itemCount' : `habits.usage.${type}`, {count, maxCount})}
-        </AppText>
-      )}
+      {count > 0 && <ItemCountNote type={type} count={count} />}
       {!isFull && suggestions}
     </Screen>
   );

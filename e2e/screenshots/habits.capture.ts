@@ -1,0 +1,84 @@
+import type {Page} from '@playwright/test';
+import {listDates} from '../../src/domain/calendar';
+import {createFuelLog, TODAY} from '../../test/factories';
+import {createRoutineRecords, createTrainingRecords} from '../../test/habitRecords';
+import {captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+import {createAthlete, seedRecords} from '../support/users';
+
+const LONG_TITLE =
+  'Ten minutes of hip and ankle mobility with the band before anyone else is awake';
+const GYM_DAYS = {effectiveFrom: '2027-01-01', weekdays: [1, 3, 6]};
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', {name}).click();
+}
+
+test('habits before any is added', async ({server, openApp}) => {
+  const page = await openApp(await createAthlete(server));
+  await expect(page.getByRole('button', {name: 'Build my routines'})).toBeVisible();
+  await captureScreen(page, 'habits-today-empty');
+
+  await pressButton(page, 'Build my routines');
+  await captureScreen(page, 'routines-empty');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, 'Set my standard');
+  await captureScreen(page, 'training-empty');
+  await pressButton(page, 'Add extra work');
+  await page.getByRole('textbox', {name: 'Daily target'}).fill('1,000');
+  await pressButton(page, /^Save$/);
+  await captureScreen(page, 'training-form-errors');
+});
+
+test('habits in use', async ({server, openApp}) => {
+  const athlete = await createAthlete(server);
+  const bedRecords = createRoutineRecords({title: 'Make my bed'}, listDates('2027-01-04', TODAY));
+  await seedRecords(athlete, [
+    ...[3, 7].map(dayCount => {
+      const kind = `${bedRecords[0]?.id}:${dayCount}`;
+      return {
+        type: 'badges' as const,
+        id: kind,
+        data: {kind, earnedAt: '2027-01-10T12:00:00.000Z'},
+      };
+    }),
+    ...bedRecords,
+    ...createRoutineRecords({title: LONG_TITLE, order: 1}, ['2027-01-14']),
+    ...createRoutineRecords({title: 'Pack my gym bag', order: 2, schedules: [GYM_DAYS]}),
+    ...createRoutineRecords({title: 'Pray or reflect', slot: 'night'}, [TODAY]),
+    ...createTrainingRecords({name: 'Push-ups'}, {[TODAY]: 50}),
+    ...createTrainingRecords({name: LONG_TITLE, unit: 'minutes', order: 1}, {[TODAY]: 20}),
+    ...createTrainingRecords({
+      name: 'Sprints',
+      order: 2,
+      schedules: [{...GYM_DAYS, dailyTarget: 8}],
+    }),
+    {type: 'fuelLogs', id: TODAY, data: createFuelLog({waterCups: 5, meals: 3, sleepHours: 7.25})},
+  ]);
+  const page = await openApp(athlete);
+  await expect(page.getByText('20 of 50 min')).toBeVisible();
+  await captureScreen(page, 'habits-today');
+
+  await pressButton(page, /^Log Push-ups/);
+  await captureScreen(page, 'training-amount');
+  await pressButton(page, /^Close$/);
+
+  await pressButton(page, 'Edit morning routine');
+  await captureScreen(page, 'routines-list');
+  await pressButton(page, 'Reorder');
+  await captureScreen(page, 'routines-reorder');
+  await pressButton(page, /^Make my bed/);
+  await captureScreen(page, 'routines-form');
+  await pressButton(page, /^Back$/);
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, 'Edit training');
+  await captureScreen(page, 'training-list');
+  await pressButton(page, /^Back$/);
+
+  await pressButton(page, 'Edit fuel');
+  await captureScreen(page, 'fuel');
+  await pressButton(page, 'Enter hours');
+  await captureScreen(page, 'fuel-sleep');
+});
