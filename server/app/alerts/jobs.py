@@ -4,7 +4,7 @@ from collections import defaultdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import Athlete, User
@@ -46,15 +46,12 @@ async def _claim_adult_ids(db: AsyncSession, *, now: datetime) -> list[UUID]:
     # Workers take turns to claim, so that one adult's alerts are never split between two.
     await db.execute(select(func.pg_advisory_xact_lock(CLAIM_LOCK_ID)))
     # While athletes are still due, an adult may have more alerts to come from the same run.
-    if await db.scalar(select(exists().where(Athlete.alerts_due_at <= now))):
+    # `min` reads the index, where EXISTS would scan the table until its statistics catch up.
+    first_due_at = await db.scalar(select(func.min(Athlete.alerts_due_at)))
+    if first_due_at and first_due_at <= now:
         return []
-    adult_ids = await db.scalars(
-        select(Link.adult_id)
-        .join(Alert, Alert.link_id == Link.id)
-        .where(Alert.is_send_pending)
-        .limit(ADULT_BATCH_SIZE)
-    )
-    return list(set(adult_ids))
+    link_ids = select(Alert.link_id).where(Alert.is_send_pending).limit(ADULT_BATCH_SIZE)
+    return list(await db.scalars(select(Link.adult_id).where(Link.id.in_(link_ids)).distinct()))
 
 
 async def _take_alerts(db: AsyncSession, adult_ids: list[UUID]) -> dict[UUID, list[AlertSummary]]:

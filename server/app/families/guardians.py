@@ -27,7 +27,7 @@ CHILDREN_PER_PARENT = RateLimit("children_per_parent", 20, timedelta(days=1))
 async def create_child(
     db: AsyncSession, *, parent_id: UUID, details: NewChild, now: datetime
 ) -> Child:
-    """The child's first phone registers the journal key, so the parent never holds it."""
+    """Registers no journal key: the child's own phone makes it."""
     current_year = get_local_date(now, details.timezone).year
     check_birth_year(details.birth_year, current_year=current_year, max_age=ADULT_AGE)
     await count_attempt(db, CHILDREN_PER_PARENT, key=parent_id, now=now)
