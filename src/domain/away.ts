@@ -9,14 +9,34 @@ export function findAwayPeriod(
   reader: RecordReader,
   date: LocalDate,
 ): Identified<AwayPeriod> | undefined {
-  return reader
-    .list('awayPeriods')
-    .find(period => period.startDate <= date && date <= period.endDate);
+  return findOverlappingPeriod(reader, {startDate: date, endDate: date});
 }
 
 /** Tells whether an away period covers `date`, with or without a check-in on it. */
 export function isAwayDate(reader: RecordReader, date: LocalDate): boolean {
   return findAwayPeriod(reader, date) !== undefined;
+}
+
+/** Returns a saved period that shares a date with `period`. */
+export function findOverlappingPeriod(
+  reader: RecordReader,
+  period: AwayPeriod,
+): Identified<AwayPeriod> | undefined {
+  return reader
+    .list('awayPeriods')
+    .find(other => other.startDate <= period.endDate && period.startDate <= other.endDate);
+}
+
+export function countAwayDays(period: AwayPeriod): number {
+  return countDaysBetween(period.startDate, period.endDate) + 1;
+}
+
+/** Returns the first day from `today` on that is not yet away, as a period of one day. */
+export function suggestAwayPeriod(reader: RecordReader, today: LocalDate): AwayPeriod {
+  const period = findAwayPeriod(reader, today);
+  return period
+    ? suggestAwayPeriod(reader, addDaysToDate(period.endDate, 1))
+    : {startDate: today, endDate: today};
 }
 
 /** Returns why a new period cannot be saved, or null if it can. */
@@ -27,8 +47,7 @@ export function validateAwayPeriod(period: AwayPeriod, today: LocalDate): AwayPe
   if (period.endDate < period.startDate) {
     return 'ends_before_start';
   }
-  const dayCount = countDaysBetween(period.startDate, period.endDate) + 1;
-  return dayCount > MAX_AWAY_DAY_COUNT ? 'too_long' : null;
+  return countAwayDays(period) > MAX_AWAY_DAY_COUNT ? 'too_long' : null;
 }
 
 /**

@@ -79,6 +79,18 @@ export function listDates(startDate: LocalDate, endDate: LocalDate): LocalDate[]
   return Array.from({length}, (_, index) => addDaysToDate(startDate, index));
 }
 
+/** Lists the `dayCount` dates that end with `endDate`, oldest first. */
+export function listDatesEndingOn(endDate: LocalDate, dayCount: number): LocalDate[] {
+  return listDates(addDaysToDate(endDate, 1 - dayCount), endDate);
+}
+
+/** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  const midnight = toUtcMidnight(date);
+  const timestamp = Date.UTC(midnight.getUTCFullYear(), midnight.getUTCMonth() + monthOffset);
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getIsoWeekday(date: LocalDate): number {
   return toUtcMidnight(date).getUTCDay() || DAYS_PER_WEEK;

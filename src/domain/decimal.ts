@@ -19,3 +19,12 @@ export function sumValues(values: readonly number[]): number {
 export function clampValue(value: number, {min, max}: {min: number; max: number}): number {
   return Math.min(max, Math.max(min, value));
 }
+
+/** `values` must not be empty. */
+export function averageValues(values: readonly number[]): number {
+  return sumValues(values) / values.length;
+}
+
+export function roundToTenths(value: number): number {
+  return Math.round(roundToMillionths(value * 10)) / 10;
+}

@@ -2,7 +2,13 @@ import type {LocalDate} from '../models/calendar';
 import {AREAS, getLogId, type RecordReader} from '../models/records';
 import {isAwayDate} from './away';
 import {listWeekDates} from './calendar';
-import {MILLIONTHS_PER_UNIT, roundToMillionths, sumValues, toMillionths} from './decimal';
+import {
+  MILLIONTHS_PER_UNIT,
+  roundToMillionths,
+  roundToTenths,
+  sumValues,
+  toMillionths,
+} from './decimal';
 import {RATING_RANGE} from './limits';
 import {doesItemExist, getDueSchedule, isItemDue} from './schedule';
 
@@ -166,5 +172,5 @@ function averageScores(scores: number[]): number {
 
 /** Formats a score or points with one decimal when there is one: "87.5", "80", or "—" for null. */
 export function formatScore(score: number | null): string {
-  return score === null ? NO_VALUE_TEXT : String(Math.round(roundToMillionths(score * 10)) / 10);
+  return score === null ? NO_VALUE_TEXT : String(roundToTenths(score));
 }

@@ -3,10 +3,17 @@ import {t} from 'i18next';
 import {createTabIcon, TabBar} from '../components/TabBar';
 import {GoalsScreen} from '../screens/goals/GoalsScreen';
 import {MindsetScreen} from '../screens/mindset/MindsetScreen';
+import {BadgeCelebration} from '../screens/progress/BadgeCelebration';
 import {TodayScreen} from '../screens/today/TodayScreen';
 
 export const AthleteTabs = createBottomTabNavigator({
   tabBar: props => <TabBar {...props} />,
+  layout: ({children}) => (
+    <>
+      {children}
+      <BadgeCelebration />
+    </>
+  ),
   screenOptions: {headerShown: false},
   screens: {
     Today: {

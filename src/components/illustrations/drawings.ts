@@ -23,6 +23,17 @@ export const DRAWINGS = {
       drawPath('M55 58v4M60 58v4M65 58v4'),
     ],
   },
+  away: {
+    backdrop: 'mental',
+    shapes: [
+      drawCircle(30, 32, 9, 'yellow'),
+      drawPath('M66 52 58 90'),
+      drawPath('M22 96c10-13 66-13 76 0z', 'sand'),
+      drawPath('M35 49c6-18 22-25 36-22s25 16 24 34z', 'emotional'),
+      drawPath('M54 53c2-12 8-22 17-26 6 7 8 19 6 30z', 'white'),
+      drawCircle(80, 82, 8, 'lime'),
+    ],
+  },
   journal: {
     backdrop: 'spiritual',
     shapes: [

@@ -1,4 +1,11 @@
+import {DayDetailScreen} from '../../screens/progress/day/DayDetailScreen';
 import {ProgressScreen} from '../../screens/progress/ProgressScreen';
 import {TimeAwayScreen} from '../../screens/seasons/TimeAwayScreen';
+import {WeeklyReviewScreen} from '../../screens/seasons/WeeklyReviewScreen';
 
-export const progressScreens = {Progress: ProgressScreen, TimeAway: TimeAwayScreen};
+export const progressScreens = {
+  Progress: ProgressScreen,
+  DayDetail: DayDetailScreen,
+  TimeAway: TimeAwayScreen,
+  WeeklyReview: WeeklyReviewScreen,
+};

@@ -76,7 +76,7 @@ export function ScoreDial({dailyScore, caption}: ScoreDialProps): ReactElement {
           {caption}
         </AppText>
       </SegmentedRing>
-      <View className={clsx('gap-2', isStacked ? 'self-stretch' : 'flex-1')}>
+      <View className={clsx('gap-2', isStacked ? 'self-stretch' : 'flex-1', isCompact && 'pt-5')}>
         {parts.map(({name, points, maxPoints, color}) => (
           <View key={name} className="flex-row items-center gap-1.5">
             <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: colors[color]}} />

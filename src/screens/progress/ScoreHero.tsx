@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
 import {formatScore} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
 import {useDailyScore, useWeeklyScore} from '../../hooks/progress/useScores';
+import {AwayBanner} from '../seasons/AwayBanner';
 import {describeScoreParts, ScoreDial} from './ScoreDial';
 import {WeekStrip} from './WeekStrip';
 
@@ -16,15 +19,27 @@ export function ScoreHero(): ReactElement {
   const {days} = useWeeklyScore(today);
 
   return (
-    <Card
-      isHighlighted
-      onPress={() => navigation.navigate('Progress')}
-      aria-label={t('progress.hero.label', {
-        score: formatScore(dailyScore.score),
-        parts: describeScoreParts(t, dailyScore),
-      })}>
-      <ScoreDial dailyScore={dailyScore} caption={t('progress.hero.today')} />
-      <WeekStrip days={days} />
-    </Card>
+    <>
+      <AwayBanner />
+      <View>
+        <Card
+          isHighlighted
+          onPress={() => navigation.navigate('Progress')}
+          aria-label={t('progress.hero.label', {
+            score: formatScore(dailyScore.score),
+            parts: describeScoreParts(t, dailyScore),
+          })}>
+          <ScoreDial dailyScore={dailyScore} caption={t('progress.hero.today')} />
+          <WeekStrip days={days} />
+        </Card>
+        <IconButton
+          icon="info"
+          color="secondary"
+          label={t('progress.hero.explain')}
+          onPress={() => navigation.navigate('DayDetail', {date: today})}
+          className="absolute right-1 top-0"
+        />
+      </View>
+    </>
   );
 }
