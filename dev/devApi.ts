@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import type {Role, Session} from '../src/models/account';
+import type {Plan} from '../src/models/billing';
 
 // These routes exist only in the server's dev entry, so the OpenAPI file does not describe them.
 
@@ -41,4 +42,21 @@ export async function setServerClock(client: AxiosInstance, now: string | null):
 
 export async function runAlertJob(client: AxiosInstance): Promise<void> {
   await client.post('/dev/jobs/alerts');
+}
+
+/** Returns a receipt that the dev server's purchase verifier confirms. `client` is an athlete's. */
+export async function createFakeReceipt(
+  client: AxiosInstance,
+  planId: Plan['id'],
+): Promise<string> {
+  return (await client.post<{receipt: string}>('/dev/billing/receipt', {planId})).data.receipt;
+}
+
+/** Ends the trial, subscription and club seats of the athlete whom `client` is signed in as. */
+export async function expireEntitlement(client: AxiosInstance): Promise<void> {
+  await client.post('/dev/billing/expire');
+}
+
+export async function createClubCode(client: AxiosInstance, clubName: string): Promise<string> {
+  return (await client.post<{code: string}>('/dev/billing/club-code', {name: clubName})).data.code;
 }

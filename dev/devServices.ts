@@ -1,8 +1,8 @@
 import type {AxiosInstance} from 'axios';
 import {createApiClient} from '../src/services/api/client';
-import {createServerBillingService} from '../src/services/billing';
 import type {Services} from '../src/services/interfaces';
 import {fetchClockOffset} from './devApi';
+import {createFakeBilling, type FakeBilling} from './fakes/fakeBilling';
 import {createFakeClock, type FakeClock} from './fakes/fakeClock';
 
 const CLOCK_OFFSET_KEY = 'dev/clockOffsetMs';
@@ -12,16 +12,19 @@ export type BaseServices = Omit<Services, 'createBillingService'>;
 
 export interface DevServices extends Services {
   clock: FakeClock;
+  fakeBilling: FakeBilling;
   /** An anonymous client, for the functions of devApi.ts. */
   devClient: AxiosInstance;
 }
 
 export function createDevServices(baseServices: BaseServices): DevServices {
+  const fakeBilling = createFakeBilling(baseServices.storage);
   return {
     ...baseServices,
     clock: createFakeClock(baseServices.clock),
     devClient: createApiClient({apiUrl: baseServices.apiUrl}),
-    createBillingService: createServerBillingService,
+    fakeBilling,
+    createBillingService: fakeBilling.createService,
   };
 }
 

@@ -1,4 +1,5 @@
 import type {Account, AthleteProfile} from '../src/models/account';
+import type {Entitlement, Plan} from '../src/models/billing';
 import type {
   CheckIn,
   Course,
@@ -39,6 +40,23 @@ export function createAccount(overrides: Partial<Account> = {}): Account {
     profile: createProfile(),
     alertEmailsEnabled: true,
     uploadsPaused: false,
+    ...overrides,
+  };
+}
+
+export const PLANS: Plan[] = [
+  {id: 'monthly', period: 'month', priceCents: 799, currency: 'USD'},
+  {id: 'annual', period: 'year', priceCents: 5999, currency: 'USD'},
+];
+
+/** By default, a trial with three days left. */
+export function createEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {
+  return {
+    source: 'trial',
+    active: true,
+    expiresAt: '2027-01-18T17:00:00.000Z',
+    clubName: null,
+    planId: null,
     ...overrides,
   };
 }

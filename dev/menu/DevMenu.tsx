@@ -4,6 +4,7 @@ import {Modal, Pressable, ScrollView, View} from 'react-native';
 import {AppText} from '../../src/components/AppText';
 import {Button} from '../../src/components/Button';
 import {ModalBackdrop} from '../ModalBackdrop';
+import {BillingSection} from './BillingSection';
 import {ClockSection} from './ClockSection';
 import {LoginSection} from './LoginSection';
 import {MailSection} from './MailSection';
@@ -44,6 +45,7 @@ export function DevMenu({services, restartApp}: SectionProps): ReactElement {
               <MailSection {...sectionProps} />
               <LoginSection {...sectionProps} />
               <ClockSection {...sectionProps} />
+              <BillingSection {...sectionProps} />
             </ScrollView>
             <Button label="Close the dev menu" onPress={() => setIsOpen(false)} />
           </View>

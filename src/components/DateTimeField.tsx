@@ -18,7 +18,7 @@ interface DateTimeFieldProps
   isDisabled?: boolean;
 }
 
-function formatValue(mode: DateTimePickerProps['mode'], value: string): string {
+export function formatPickerValue(mode: DateTimePickerProps['mode'], value: string): string {
   return mode === 'date'
     ? format(parseISO(value), 'EEE, MMM d, yyyy')
     : format(parseISO(`2000-01-01T${value}`), 'h:mm a');
@@ -41,7 +41,7 @@ export function DateTimeField({
   if (!DateTimePicker) {
     throw new Error('DateTimeField must be rendered inside OverlayProvider.');
   }
-  const valueText = formatValue(mode, value);
+  const valueText = formatPickerValue(mode, value);
 
   return (
     <Field {...fieldProps}>

@@ -1,4 +1,4 @@
-import type {Entitlement} from '../models/billing';
+import type {Entitlement, Plan} from '../models/billing';
 
 /**
  * What becomes read-only without an entitlement; `notes` is an adult's sending of notes. The
@@ -6,6 +6,8 @@ import type {Entitlement} from '../models/billing';
  */
 export type GatedFeature =
   'routines' | 'training' | 'fuel' | 'goals' | 'gpa' | 'mindset' | 'journal' | 'notes';
+
+export const TRIAL_DAY_COUNT = 7;
 
 const DAY_MS = 86_400_000;
 
@@ -25,5 +27,25 @@ export function countTrialDaysLeft(entitlement: Entitlement, now: Date): number 
   if (source !== 'trial' || expiresAt === null || !isEntitlementActive(entitlement, now)) {
     return null;
   }
-  return Math.ceil((Date.parse(expiresAt) - now.getTime()) / DAY_MS);
+  // `now` can lag by a minute, which must not add an eighth day to a new trial.
+  return Math.min(TRIAL_DAY_COUNT, Math.ceil((Date.parse(expiresAt) - now.getTime()) / DAY_MS));
+}
+
+/** Tells whether a subscription or a club seat is active, as opposed to a trial. */
+export function isMember(entitlement: Entitlement | undefined, now: Date): boolean {
+  return (
+    entitlement !== undefined &&
+    entitlement.source !== 'trial' &&
+    isEntitlementActive(entitlement, now)
+  );
+}
+
+export function calculateMonthlyCents({period, priceCents}: Plan): number {
+  return period === 'year' ? priceCents / 12 : priceCents;
+}
+
+/** Returns what `plan` saves against the dearest of `plans`, rounded down so as never to overstate. */
+export function calculateSavingPercent(plan: Plan, plans: Plan[]): number {
+  const highestCents = Math.max(...plans.map(calculateMonthlyCents));
+  return Math.floor((100 * (highestCents - calculateMonthlyCents(plan))) / highestCents);
 }

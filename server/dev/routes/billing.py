@@ -3,7 +3,8 @@ from datetime import timedelta
 from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentAthlete
-from app.dependencies import Db, Now
+from app.dependencies import Context, Db, Now
+from app.entitlements import clubs
 from app.entitlements.models import Grant
 from app.entitlements.schemas import Entitlement, PlanId, StoreReceipt
 from app.entitlements.service import end_grants, get_entitlement
@@ -18,6 +19,14 @@ PLAN_DURATIONS = {"monthly": timedelta(days=30), "annual": timedelta(days=365)}
 
 class ReceiptRequest(Schema):
     plan_id: PlanId
+
+
+class ClubRequest(Schema):
+    name: str
+
+
+class NewClubCode(Schema):
+    code: str
 
 
 @router.post("/receipt")
@@ -36,3 +45,20 @@ async def expire_entitlement(db: Db, caller: CurrentAthlete, now: Now) -> Entitl
     """End the caller's trial, subscription and club seats."""
     await end_grants(db, Grant.user_id == caller.user_id, now=now)
     return await get_entitlement(db, user_id=caller.user_id, now=now)
+
+
+@router.post("/club-code")
+async def create_club_code(body: ClubRequest, db: Db, context: Context, now: Now) -> NewClubCode:
+    """Return a new code without limits for the club `name`, which is created if it is missing."""
+    club = await clubs.find_club(db, name=body.name) or await clubs.create_club(db, name=body.name)
+    code = clubs.generate_club_code()
+    await clubs.create_club_code(
+        db,
+        club_id=club.id,
+        code=code,
+        seat_limit=None,
+        expires_at=None,
+        secret_key=context.settings.secret_key,
+        now=now,
+    )
+    return NewClubCode(code=code)

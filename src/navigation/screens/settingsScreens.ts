@@ -1,4 +1,21 @@
 import {PaywallScreen} from '../../screens/billing/PaywallScreen';
+import {DeleteAccountScreen} from '../../screens/settings/DeleteAccountScreen';
+import {EditProfileScreen} from '../../screens/settings/EditProfileScreen';
+import {ExportScreen} from '../../screens/settings/ExportScreen';
+import {LevelSettingsScreen} from '../../screens/settings/LevelSettingsScreen';
+import {PrivacyScreen} from '../../screens/settings/PrivacyScreen';
+import {ReminderSettingsScreen} from '../../screens/settings/ReminderSettingsScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {TimeZoneScreen} from '../../screens/settings/TimeZoneScreen';
 
-export const settingsScreens = {Paywall: PaywallScreen, Settings: SettingsScreen};
+export const settingsScreens = {
+  Paywall: PaywallScreen,
+  Settings: SettingsScreen,
+  EditProfile: EditProfileScreen,
+  LevelSettings: LevelSettingsScreen,
+  ReminderSettings: ReminderSettingsScreen,
+  TimeZone: TimeZoneScreen,
+  Privacy: PrivacyScreen,
+  Export: ExportScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

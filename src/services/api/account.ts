@@ -14,3 +14,7 @@ export async function updateAccount(
 ): Promise<Account> {
   return (await client.patch<Account>('/account', update)).data;
 }
+
+export async function deleteAccount(client: AxiosInstance): Promise<void> {
+  await client.delete('/account');
+}

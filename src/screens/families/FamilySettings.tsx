@@ -1,0 +1,3 @@
+export function FamilySettings(): null {
+  return null;
+}
