@@ -15,7 +15,7 @@ export interface CatchUpRate {
 const ON_PACE_PERCENT = 90;
 const DAYS_PER_PERIOD = {day: 1, week: DAYS_PER_WEEK, month: 30} as const;
 
-function isTargetReached(goal: PaceInput): boolean {
+export function isTargetReached(goal: PaceInput): boolean {
   return goal.currentValue >= goal.targetValue;
 }
 
