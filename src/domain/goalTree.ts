@@ -38,7 +38,10 @@ export function buildGoalTree(goals: readonly GoalRecord[]): GoalTree {
   );
 }
 
-export function findGoal(tree: GoalTree, goalId: string | null | undefined): GoalRecord | undefined {
+export function findGoal(
+  tree: GoalTree,
+  goalId: string | null | undefined,
+): GoalRecord | undefined {
   return goalId ? tree.get(goalId) : undefined;
 }
 
@@ -53,7 +56,11 @@ export function listChildren(tree: GoalTree, goalId: string): GoalRecord[] {
 }
 
 /** Returns the nearest ancestor that `level` does not hide. */
-export function findVisibleParent(tree: GoalTree, goal: Goal, level: Level): GoalRecord | undefined {
+export function findVisibleParent(
+  tree: GoalTree,
+  goal: Goal,
+  level: Level,
+): GoalRecord | undefined {
   return listAncestors(tree, goal).find(ancestor => isHorizonVisible(level, ancestor.horizon));
 }
 

@@ -1,5 +1,5 @@
-import {getGoalStatus} from '../../domain/goalProgress';
 import type {GoalFields} from '../../domain/goalFields';
+import {getGoalStatus} from '../../domain/goalProgress';
 import type {Goal, Identified} from '../../models/records';
 import {useWriteRecords} from '../records/useWriteRecords';
 

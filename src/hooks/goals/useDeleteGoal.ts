@@ -10,12 +10,10 @@ export function useDeleteGoal(): (goalId: string) => Promise<boolean> {
       ...records
         .list('goals')
         .filter(goal => goal.parentGoalId === goalId)
-        .map(
-          ({id, ...child}): RecordChange => ({
-            type: 'goals',
-            id,
-            data: {...child, parentGoalId: null},
-          }),
-        ),
+        .map(({id, ...child}): RecordChange => ({
+          type: 'goals',
+          id,
+          data: {...child, parentGoalId: null},
+        })),
     ]);
 }

@@ -31,8 +31,10 @@ export function useReplaceCourses(): (courses: readonly Course[]) => Promise<boo
   return courses =>
     writeRecords(records => [
       ...records.list('courses').map(({id}): RecordChange => ({type: 'courses', id, data: null})),
-      ...copyCourses(courses).map(
-        (data): RecordChange => ({type: 'courses', id: createRecordId(), data}),
-      ),
+      ...copyCourses(courses).map((data): RecordChange => ({
+        type: 'courses',
+        id: createRecordId(),
+        data,
+      })),
     ]);
 }

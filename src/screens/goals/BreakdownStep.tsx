@@ -31,7 +31,7 @@ export function BreakdownStep({
 }: BreakdownStepProps): ReactElement {
   const {t} = useTranslation();
   const isIncluded = useController({control, name: `steps.${index}.isIncluded`}).field;
-  const dueDate = useController({control, name: `steps.${index}.dueDate`}).field;
+  const dueDate = useController({control, name: `steps.${index}.child.dueDate`}).field;
   const name = t(`goals.horizonGoals.${horizon}`);
 
   return (
@@ -46,7 +46,7 @@ export function BreakdownStep({
         <>
           <FormTextField
             control={control}
-            name={`steps.${index}.targetValue`}
+            name={`steps.${index}.child.targetValue`}
             label={unit ? t('goals.breakdown.target', {unit}) : t('goals.fields.target')}
             inputMode="decimal"
             className="-mt-2"
@@ -61,7 +61,7 @@ export function BreakdownStep({
           />
           <FormTextField
             control={control}
-            name={`steps.${index}.title`}
+            name={`steps.${index}.child.title`}
             label={t('goals.breakdown.name')}
             placeholder={defaultTitle}
             className="pb-2"

@@ -38,16 +38,17 @@ function BreakdownForm({goal}: {goal: GoalRecord}): ReactElement {
     mode: 'onChange',
     defaultValues: {
       steps: listHorizons(level, goal).map(horizon => ({
-        ...proposeGoalInput(horizon, proposeStartDate(today, goal), goal),
+        child: proposeGoalInput(horizon, proposeStartDate(today, goal), goal),
         isIncluded: true as const,
       })),
     },
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
-  const steps = useWatch({control, name: 'steps'}).map(step => ({
-    ...step,
-    title: getStepTitle({...step, targetValue: parseDecimal(step.targetValue).value ?? 0}),
+  const steps = useWatch({control, name: 'steps'}).map(({isIncluded, child}) => ({
+    ...child,
+ isIncluded,
+    title: getStepTitle({...child, targetValue: parseDecimal(child.targetValue).value ?? 0}),
   }));
   // Each included step is the parent of the next one.
   const checkedSteps = steps.map((step, index) => {
@@ -59,13 +60,9 @@ function BreakdownForm({goal}: {goal: GoalRecord}): ReactElement {
   const includedCount = steps.filter(step => step.isIncluded).length;
 
   async function saveSteps(fields: BreakdownFields): Promise<void> {
-    const children = fields.steps.flatMap(step => {
-      if (!step.isIncluded) {
-        return [];
-      }
-      const {isIncluded: _isIncluded, ...child} = step;
-      return {...child, title: getStepTitle(child), id: createRecordId()};
-    });
+    const children = fields.steps
+      .filter(step => step.isIncluded)
+      .map(({child}) => ({...child, title: getStepTitle(child), id: createRecordId()}));
     const linkedChildren = children.map((child, index) => ({
       ...child,
       parentGoalId: (children[index - 1] ?? goal).id,

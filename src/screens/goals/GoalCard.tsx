@@ -23,7 +23,12 @@ interface GoalCardProps {
 }
 
 /** Opens the goal when pressed. An active year goal is drawn as a hero. */
-export function GoalCard({goal, depth = 0, caption, onUpdateProgress}: GoalCardProps): ReactElement {
+export function GoalCard({
+  goal,
+  depth = 0,
+  caption,
+  onUpdateProgress,
+}: GoalCardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();

@@ -53,7 +53,11 @@ export function GoalEditorScreen({route: {params}}: Props): ReactElement {
   function getInitialInput(): GoalInput {
     const initialParent = findGoal(tree, params.parentGoalId);
     const horizon = params.horizon ?? (initialParent && listHorizons(level, initialParent)[0]);
-    return proposeGoalInput(horizon ?? 'd30', proposeStartDate(today, initialParent), initialParent);
+    return proposeGoalInput(
+      horizon ?? 'd30',
+      proposeStartDate(today, initialParent),
+      initialParent,
+    );
   }
   const form = useGoalForm(goal ? toGoalInput(goal) : getInitialInput());
   const {control, values, changeValues, formState} = form;

@@ -1,22 +1,20 @@
 import {t} from 'i18next';
 import {z} from 'zod';
 import {createTextSchema} from '../../domain/fields';
-import {formatGoalDate, goalSchema} from '../../domain/goalFields';
+import {formatGoalDate, type GoalInput, goalSchema} from '../../domain/goalFields';
 import {formatGoalAmount} from '../../domain/goalProgress';
 import {MAX_GOAL_TITLE_LENGTH} from '../../domain/limits';
 import type {Goal} from '../../models/records';
 
-const includedStepSchema = goalSchema.extend({
+const includedStepSchema = z.object({
   isIncluded: z.literal(true),
-  title: createTextSchema({maxLength: MAX_GOAL_TITLE_LENGTH, isOptional: true}),
+  child: goalSchema.extend({
+    title: createTextSchema({maxLength: MAX_GOAL_TITLE_LENGTH, isOptional: true}),
+  }),
 });
 
 // A step that is switched off keeps its typed values, unchecked.
-const excludedStepSchema = includedStepSchema.extend({
-  isIncluded: z.literal(false),
-  title: z.string(),
-  targetValue: z.string(),
-});
+const excludedStepSchema = z.object({isIncluded: z.literal(false), child: z.custom<GoalInput>()});
 
 /** One step for each shorter horizon, longest first. */
 export const breakdownSchema = z.object({

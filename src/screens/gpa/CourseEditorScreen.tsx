@@ -67,7 +67,12 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
   }
 
   const deleteButton = (
-    <IconButton icon="trash" variant="tonal" label={t('gpa.editor.delete')} onPress={removeCourse} />
+    <IconButton
+      icon="trash"
+      variant="tonal"
+      label={t('gpa.editor.delete')}
+      onPress={removeCourse}
+    />
   );
 
   return (

@@ -71,7 +71,9 @@ export function GpaResultScreen({route}: StaticScreenProps<{resultId: string}>):
           }
         />
       }
-      footer={<Button label={t('gpa.history.reopen')} onPress={() => runIfEntitled(reopenResult)} />}>
+      footer={
+        <Button label={t('gpa.history.reopen')} onPress={() => runIfEntitled(reopenResult)} />
+      }>
       <Card isHighlighted>
         <CardHeader
           icon="document"

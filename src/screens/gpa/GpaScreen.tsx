@@ -82,7 +82,11 @@ export function GpaScreen({route}: StaticScreenProps<{termName?: string}>): Reac
           />
           <Card spacing="rows">
             {courses.map(course => (
-              <CourseRow key={course.id} course={course} onPress={() => navigation.navigate('CourseEditor', {courseId: course.id})} />
+              <CourseRow
+                key={course.id}
+                course={course}
+                onPress={() => navigation.navigate('CourseEditor', {courseId: course.id})}
+              />
             ))}
             <Button
               variant="secondary"
