@@ -17,40 +17,51 @@ async function addCourse(page: Page, name: string, grade: string, type: string) 
   await page.getByRole('button', {name: 'Save course'}).click();
 }
 
-test('an AP A and a regular B give 3.5 unweighted and 4.0 weighted', {tag: '@check-8'}, async ({server, openApp}) => {
-  const page = await openApp(await createAthlete(server));
-  await openGoalsTab(page);
-  await page.getByRole('button', {name: 'GPA calculator'}).click();
+test(
+  'an AP A and a regular B give 3.5 unweighted and 4.0 weighted',
+  {tag: '@check-8'},
+  async ({server, openApp}) => {
+    const page = await openApp(await createAthlete(server));
+    await openGoalsTab(page);
+    await page.getByRole('button', {name: 'GPA calculator'}).click();
 
-  await addCourse(page, 'Biology', 'A', 'AP');
-  await addCourse(page, 'English', 'B', 'Regular');
+    await addCourse(page, 'Biology', 'A', 'AP');
+    await addCourse(page, 'English', 'B', 'Regular');
 
-  await expect(page.getByRole('heading', {name: '2 courses'})).toBeVisible();
-  await expect(page.getByRole('group', {name: 'Unweighted: 3.50', exact: true})).toBeVisible();
-  await expect(page.getByRole('group', {name: 'Weighted: 4.00', exact: true})).toBeVisible();
-});
+    await expect(page.getByRole('heading', {name: '2 courses'})).toBeVisible();
+    await expect(page.getByRole('group', {name: 'Unweighted: 3.50', exact: true})).toBeVisible();
+    await expect(page.getByRole('group', {name: 'Weighted: 4.00', exact: true})).toBeVisible();
+  },
+);
 
-test('a 30-day goal at 3 of 10 on day 15 is behind', {tag: '@check-9'}, async ({server, openApp}) => {
-  const page = await openApp(await createAthlete(server));
-  await openGoalsTab(page);
+test(
+  'a 30-day goal at 3 of 10 on day 15 is behind',
+  {tag: '@check-9'},
+  async ({server, openApp}) => {
+    const page = await openApp(await createAthlete(server));
+    await openGoalsTab(page);
 
-  await page.getByRole('button', {name: 'Add a goal'}).click();
-  await page.getByRole('radio', {name: '30 days'}).click();
-  await page.getByRole('textbox', {name: 'Goal name'}).fill('Extra sessions');
-  await page.getByRole('textbox', {name: 'Target'}).fill('10');
-  await page.getByRole('textbox', {name: 'Progress so far'}).fill('3');
-  await page.getByRole('button', {name: 'Start date'}).click();
-  await page.getByLabel('Pick Start date').fill('2026-12-31');
-  await page.getByRole('button', {name: 'OK', exact: true}).click();
-  await page.getByRole('button', {name: 'Save goal'}).click();
+    await page.getByRole('button', {name: 'Add a goal'}).click();
+    await page.getByRole('radio', {name: '30 days'}).click();
+    await page.getByRole('textbox', {name: 'Goal name'}).fill('Extra sessions');
+    await page.getByRole('textbox', {name: 'Target'}).fill('10');
+    await page.getByRole('textbox', {name: 'Progress so far'}).fill('3');
+    await page.getByRole('button', {name: 'Start date'}).click();
+    await page.getByLabel('Pick Start date').fill('2026-12-31');
+    await page.getByRole('button', {name: 'OK', exact: true}).click();
+    await page.getByRole('button', {name: 'Save goal'}).click();
 
-  const card = page.getByRole('group', {name: 'Extra sessions'});
-  await expect(card).toContainText('30-day goal · Due Jan 30');
-  await expect(card).toContainText('Today’s mark: 5');
-  await expect(card).toContainText('Behind');
-});
+    const card = page.getByRole('group', {name: 'Extra sessions'});
+    await expect(card).toContainText('30-day goal · Due Jan 30');
+    await expect(card).toContainText('Today’s mark: 5');
+    await expect(card).toContainText('Behind');
+  },
+);
 
-test('the Goal Finder leads to four linked goals and a goal on Today', async ({server, openApp}) => {
+test('the Goal Finder leads to four linked goals and a goal on Today', async ({
+  server,
+  openApp,
+}) => {
   const athlete = await createAthlete(server);
   const page = await openApp(athlete);
   await openGoalsTab(page);

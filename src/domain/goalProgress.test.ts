@@ -40,6 +40,11 @@ it.each([
   ['miles', 'runs', 'active', false],
   ['', '', 'active', false],
   ['miles', 'miles', 'dropped', false],
-] as const)('counts "%s" toward "%s" of an ancestor that is %s: %s', (unit, ancestorUnit, status, expected) => {
-  expect(canCountToward(createGoal({unit}), createGoal({unit: ancestorUnit, status}))).toBe(expected);
-});
+] as const)(
+  'counts "%s" toward "%s" of an ancestor that is %s: %s',
+  (unit, ancestorUnit, status, expected) => {
+    expect(canCountToward(createGoal({unit}), createGoal({unit: ancestorUnit, status}))).toBe(
+      expected,
+    );
+  },
+);

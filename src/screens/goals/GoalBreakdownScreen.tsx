@@ -47,7 +47,7 @@ function BreakdownForm({goal}: {goal: GoalRecord}): ReactElement {
 
   const steps = useWatch({control, name: 'steps'}).map(({isIncluded, child}) => ({
     ...child,
- isIncluded,
+    isIncluded,
     title: getStepTitle({...child, targetValue: parseDecimal(child.targetValue).value ?? 0}),
   }));
   // Each included step is the parent of the next one.

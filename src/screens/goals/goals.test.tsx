@@ -17,7 +17,13 @@ function createRecord(id: string, overrides: Partial<Goal>): RecordChange {
 
 function createYearGoal(overrides: Partial<Goal> = {}) {
   const dates = {startDate: '2027-01-01', dueDate: '2028-01-01'};
-  return createRecord(YEAR_ID, {horizon: 'year', title: 'Make varsity', targetValue: 100, ...dates, ...overrides});
+  return createRecord(YEAR_ID, {
+    horizon: 'year',
+    title: 'Make varsity',
+    targetValue: 100,
+    ...dates,
+    ...overrides,
+  });
 }
 
 function createChildGoal(overrides: Partial<Goal> = {}) {
@@ -61,7 +67,10 @@ describe('the list', () => {
   });
 
   it('hides GPA and 90-day goals from Rookie', async () => {
-    await openGoals({account: ROOKIE, records: [createYearGoal(), createChildGoal({horizon: 'q90'})]});
+    await openGoals({
+      account: ROOKIE,
+      records: [createYearGoal(), createChildGoal({horizon: 'q90'})],
+    });
 
     expect(screen.getByText('Make varsity')).toBeVisible();
     expect(screen.queryByText('January runs')).toBeNull();
@@ -73,7 +82,13 @@ describe('the list', () => {
       const dueDate = addDaysToDate(TODAY, -7 * (index + 1));
       const id = `01900000-0000-7000-8000-${String(index).padStart(12, '0')}`;
       const startDate = addDaysToDate(dueDate, -7);
-      return createRecord(id, {horizon: 'week', status: 'done', title: 'Old week', startDate, dueDate});
+      return createRecord(id, {
+        horizon: 'week',
+        status: 'done',
+        title: 'Old week',
+        startDate,
+        dueDate,
+      });
     });
     await openGoals({records});
 
@@ -277,7 +292,13 @@ it('links each included step of a breakdown to the previous included one', async
 
 describe('without an entitlement', () => {
   const routes = {
-    'GET /entitlements': () => ({source: 'trial', active: false, expiresAt: null, clubName: null, planId: null}),
+    'GET /entitlements': () => ({
+      source: 'trial',
+      active: false,
+      expiresAt: null,
+      clubName: null,
+      planId: null,
+    }),
   };
 
   async function openReadOnlyGoal() {
