@@ -5,7 +5,7 @@ import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/useTheme';
 import {ICONSAX_ICONS} from './iconsaxIcons';
 
-/** Plain strokes on a 24-point grid, which Iconsax has only inside a circle or square. */
+/** Plain strokes on a 24-point grid, which Iconsax lacks. Closed paths can be filled. */
 const GLYPH_PATHS = {
   check: 'M5.5 12.5l4.3 4.3 8.7-9.3',
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
@@ -13,6 +13,7 @@ const GLYPH_PATHS = {
   minus: 'M5.5 12h13',
   more: 'M4.5 12a.7.7 0 1 0 1.4 0 .7.7 0 1 0-1.4 0M11.3 12a.7.7 0 1 0 1.4 0 .7.7 0 1 0-1.4 0M18.1 12a.7.7 0 1 0 1.4 0 .7.7 0 1 0-1.4 0',
   plus: 'M5.5 12h13M12 5.5v13',
+  water: 'M12 3.5c3.2 3.2 6.5 6.6 6.5 10.5a6.5 6.5 0 0 1-13 0c0-3.9 3.3-7.3 6.5-10.5z',
 };
 
 type GlyphName = keyof typeof GLYPH_PATHS;
@@ -38,6 +39,7 @@ export function Icon({name, size = 20, color = 'text', isFilled = false}: IconPr
         <Svg width={size} height={size} viewBox="0 0 24 24" fill="none">
           <Path
             d={GLYPH_PATHS[name]}
+            fill={isFilled && GLYPH_PATHS[name].endsWith('z') ? colors[color] : 'none'}
             stroke={colors[color]}
             strokeWidth={isFilled ? 2.8 : 2}
             strokeLinecap="round"

@@ -30,7 +30,6 @@ import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
 import Discover from 'iconsax-react-nativejs/dist/esm/Discover';
 import DocumentText from 'iconsax-react-nativejs/dist/esm/DocumentText';
-import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import EmojiHappy from 'iconsax-react-nativejs/dist/esm/EmojiHappy';
 import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
@@ -201,5 +200,4 @@ export const ICONSAX_ICONS = {
   userAdd: UserAdd,
   userRemove: UserRemove,
   warning: Danger,
-  water: Drop,
 };

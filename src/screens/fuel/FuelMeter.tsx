@@ -40,15 +40,15 @@ export function FuelMeter({field, amount, onChangeBy, children}: FuelMeterProps)
           )
         }
       />
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
-        <View className="w-32 flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="min-w-20 max-w-[116px] flex-1 flex-row flex-wrap gap-1">
           {Array.from({length: target}, (_, index) => {
             const isFilled = index + 1 <= amount;
             return (
               <Icon
                 key={index}
                 name={icon}
-                size={28}
+                size={25}
                 color={isFilled ? color : 'control'}
                 isFilled={isFilled}
               />

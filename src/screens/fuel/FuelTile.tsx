@@ -31,7 +31,7 @@ export function FuelTile({field, amount, onPress}: FuelTileProps): ReactElement 
       className="flex-1 items-center pt-1 active:opacity-60">
       <View className="mb-2">
         <SegmentedRing
-          size={68}
+          size={62}
           strokeWidth={7}
           segments={[{weight: 1, progress: amount / target, color}]}>
           <Icon name={icon} size={24} color={color} isFilled />

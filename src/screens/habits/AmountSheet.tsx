@@ -50,11 +50,13 @@ function AmountForm({
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        {presets.map(({label, amount}) => (
-          <Chip key={label} label={label} onPress={() => saveAmount(amount)} />
-        ))}
-      </View>
+      {presets.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {presets.map(({label, amount}) => (
+            <Chip key={label} label={label} onPress={() => saveAmount(amount)} />
+          ))}
+        </View>
+      )}
       <FormTextField
         {...fieldProps}
         control={control}

@@ -1,6 +1,6 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -94,7 +94,7 @@ export function ItemListScreen<Type extends ItemType>({
       <ReadOnlyBanner feature={ITEM_FEATURES[type]} />
       {filter}
       {items.length === 0 ? (
-        emptyState
+        <View className="py-3">{emptyState}</View>
       ) : (
         <Sortable.Grid
           key={gridKey}

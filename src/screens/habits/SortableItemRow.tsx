@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -28,12 +29,14 @@ export function SortableItemRow({
 }: SortableItemRowProps): ReactElement {
   const {t} = useTranslation();
   return (
-    <Card spacing="none" className="flex-row items-center pr-2">
-      <Sortable.Handle>
-        <View testID="drag-handle" className="h-16 w-12 items-center justify-center">
-          <Icon name="dragHandle" color="control" />
-        </View>
-      </Sortable.Handle>
+    <Card spacing="none" className={clsx('flex-row items-center pr-2', hasMoveButtons && 'pl-4')}>
+      {!hasMoveButtons && (
+        <Sortable.Handle>
+          <View testID="drag-handle" className="h-16 w-12 items-center justify-center">
+            <Icon name="dragHandle" color="control" />
+          </View>
+        </Sortable.Handle>
+      )}
       <Pressable
         role="button"
         onPress={onOpen}

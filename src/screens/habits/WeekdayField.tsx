@@ -13,6 +13,12 @@ import {Field} from '../../components/Field';
 import {ALL_WEEKDAYS} from '../../domain/calendar';
 import {formatWeekday} from './weekdays';
 
+/** Where seven targets do not fit on one line, the weekend wraps as a whole. */
+const WEEKDAY_ROWS = [
+  [1, 2, 3, 4, 5],
+  [6, 7],
+];
+
 interface WeekdayFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, number[]>;
@@ -34,29 +40,33 @@ export function WeekdayField<Values extends FieldValues, Output>({
 
   return (
     <Field label={t('habits.days')} hint={t('habits.daysHint')} error={fieldState.error?.message}>
-      <View role="group" aria-label={t('habits.days')} className="flex-row flex-wrap gap-px">
-        {ALL_WEEKDAYS.map(weekday => {
-          const isSelected = value.includes(weekday);
-          return (
-            <Pressable
-              key={weekday}
-              role="checkbox"
-              aria-label={formatWeekday(weekday, 'full')}
-              aria-checked={isSelected}
-              onPress={() => toggleWeekday(weekday)}
-              className="min-h-11 min-w-11 p-0.5 active:opacity-70">
-              <View
-                className={clsx(
-                  'grow items-center justify-center rounded-full border px-2',
-                  isSelected ? 'border-primary bg-primary' : 'border-control',
-                )}>
-                <AppText variant="label" tone={isSelected ? 'onPrimary' : 'secondary'}>
-                  {formatWeekday(weekday, 'initial')}
-                </AppText>
-              </View>
-            </Pressable>
-          );
-        })}
+      <View role="group" aria-label={t('habits.days')} className="flex-row flex-wrap">
+        {WEEKDAY_ROWS.map(row => (
+          <View key={row.join()} className="shrink flex-row flex-wrap">
+            {row.map(weekday => {
+              const isSelected = value.includes(weekday);
+              return (
+                <Pressable
+                  key={weekday}
+                  role="checkbox"
+                  aria-label={formatWeekday(weekday, 'full')}
+                  aria-checked={isSelected}
+                  onPress={() => toggleWeekday(weekday)}
+                  className="min-h-11 min-w-11 p-0.5 active:opacity-70">
+                  <View
+                    className={clsx(
+                      'grow items-center justify-center rounded-full border px-2',
+                      isSelected ? 'border-primary bg-primary' : 'border-control',
+                    )}>
+                    <AppText variant="label" tone={isSelected ? 'onPrimary' : 'secondary'}>
+                      {formatWeekday(weekday, 'initial')}
+                    </AppText>
+                  </View>
+                </Pressable>
+              );
+            })}
+          </View>
+        ))}
       </View>
     </Field>
   );

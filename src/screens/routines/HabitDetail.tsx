@@ -17,7 +17,7 @@ export function HabitDetail({item}: {item: Identified<RoutineItem>}): ReactEleme
   const streak = useRecords(records => countCurrentHabitStreak(records, item, today));
   const earnedThresholds = useEarnedThresholds(item.id);
   return (
-    <View className="min-h-7 flex-row flex-wrap items-center gap-x-2.5">
+    <View className="flex-row flex-wrap items-center gap-x-2.5">
       <StreakPill isInline count={streak} />
       <AppText tone="secondary" className="shrink">
         {formatWeekdays(getLatestSchedule(item).weekdays)}

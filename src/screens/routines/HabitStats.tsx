@@ -40,7 +40,7 @@ export function HabitStats({item}: {item: Identified<RoutineItem>}): ReactElemen
               key={threshold}
               threshold={threshold}
               isEarned={earnedThresholds.includes(threshold)}
-              size={60}
+              size={56}
             />
           ))}
         </View>

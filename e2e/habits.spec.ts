@@ -1,0 +1,126 @@
+import type {Locator, Page} from '@playwright/test';
+import {createRoutineRecords} from '../test/habitRecords';
+import {completeCheckIn} from './support/checkIn';
+import {expect, test} from './support/fixtures';
+import {createAthlete, fetchServerRecords, seedRecords, type TestUser} from './support/users';
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+async function seedHabits(athlete: TestUser, titles: string[]) {
+  await seedRecords(
+    athlete,
+    titles.flatMap((title, order) => createRoutineRecords({title, order})),
+  );
+}
+
+async function fetchOrderedTitles(athlete: TestUser) {
+  const items = await fetchServerRecords(athlete, 'routineItems');
+  return items.sort((first, second) => first.order - second.order).map(item => item.title);
+}
+
+async function getCenter(locator: Locator) {
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`Expected a visible element for ${locator}.`);
+  }
+  return {x: box.x + box.width / 2, y: box.y + box.height / 2};
+}
+
+/** Picks the first row up, and waits until the list has answered by dimming the second. */
+async function startDrag(page: Page) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.first().hover();
+  await page.mouse.down();
+  await expect(
+    page.locator('[style*="opacity: 0.5"]').filter({has: handles}).first(),
+  ).toBeVisible();
+  return getCenter(handles.first());
+}
+
+test(
+  'a full check-in, half the routines, training and fuel score 87.5',
+  {tag: '@check-3'},
+  async ({server, openApp}) => {
+    const page = await openApp(await createAthlete(server));
+    await completeCheckIn(page, 5);
+
+    await getButton(page, 'Build my routines').click();
+    await getButton(page, 'Add Make my bed').click();
+    await getButton(page, 'Add Drink a glass of water').click();
+    await page.getByRole('radio', {name: 'Night'}).click();
+    await getButton(page, 'Add Pray or reflect').click();
+    await getButton(page, 'Add a habit').click();
+    await page.getByRole('textbox', {name: 'Habit'}).fill('Read a chapter');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('4 of 40 habits')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await page.getByRole('checkbox', {name: 'Make my bed'}).click();
+    await page.getByRole('checkbox', {name: 'Read a chapter'}).click();
+
+    await getButton(page, 'Set my standard').click();
+    await getButton(page, 'Add Weak-foot passes').click();
+    await getButton(page, 'Back').click();
+    await getButton(page, /^Log Weak-foot passes/).click();
+    await page.getByRole('textbox', {name: 'Total so far'}).fill('40');
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Add 10 reps to Weak-foot passes').click();
+
+    await getButton(page, 'Edit fuel').click();
+    for (const [name, count] of [
+      ['Water', 8],
+      ['Meals', 3],
+    ] as const) {
+      for (let index = 0; index < count; index += 1) {
+        await getButton(page, `Increase ${name}`).click();
+      }
+    }
+    await getButton(page, 'Enter hours').click();
+    await getButton(page, '8 h').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, /^Today’s score: 87\.5 out of 100/)).toBeVisible();
+  },
+);
+
+test('dragging a habit reorders the routine', async ({server, openApp}) => {
+  const athlete = await createAthlete(server);
+  await seedHabits(athlete, ['Stretch', 'Read', 'Pray']);
+  const page = await openApp(athlete);
+  await getButton(page, 'Edit morning routine').click();
+
+  const {x} = await startDrag(page);
+  const lastRow = await getCenter(getButton(page, /^Pray/));
+  await page.mouse.move(x, lastRow.y + 20, {steps: 20});
+  await expect
+    .poll(async () => (await getCenter(getButton(page, /^Pray/))).y)
+    .toBeLessThan(lastRow.y - 40);
+  await page.mouse.up();
+
+  await expect.poll(() => fetchOrderedTitles(athlete)).toEqual(['Read', 'Pray', 'Stretch']);
+  await getButton(page, 'Back').click();
+  await expect(page.getByRole('group', {name: 'Morning routine'}).getByRole('checkbox')).toHaveText(
+    ['Read', 'Pray', 'Stretch'],
+  );
+});
+
+test('dragging a habit to the edge scrolls a long routine', async ({server, openApp}) => {
+  const athlete = await createAthlete(server);
+  const titles = Array.from({length: 14}, (_, index) => `Habit ${index + 1}`);
+  await seedHabits(athlete, titles);
+  const page = await openApp(athlete);
+  await expect(page.getByRole('checkbox', {name: 'Habit 14'})).toBeAttached();
+  await getButton(page, 'Edit morning routine').click();
+  await expect(getButton(page, /^Habit 14/)).not.toBeInViewport();
+
+  const {x} = await startDrag(page);
+  const footer = await getCenter(getButton(page, 'Add a habit'));
+  await page.mouse.move(x, footer.y - 40, {steps: 20});
+
+  await expect(getButton(page, /^Habit 14/)).toBeInViewport();
+  await page.mouse.up();
+  await expect
+    .poll(async () => (await fetchOrderedTitles(athlete)).indexOf('Habit 1'))
+    .toBeGreaterThan(9);
+});
