@@ -66,7 +66,7 @@ test('habits in use', async ({server, openApp}) => {
 
   await pressButton(page, 'Edit morning routine');
   await captureScreen(page, 'routines-list');
-  await pressButton(page, 'Reorder');
+  await pressButton(page, /^Reorder$/);
   await captureScreen(page, 'routines-reorder');
   await pressButton(page, /^Make my bed/);
   await captureScreen(page, 'routines-form');
@@ -81,4 +81,23 @@ test('habits in use', async ({server, openApp}) => {
   await captureScreen(page, 'fuel');
   await pressButton(page, 'Enter hours');
   await captureScreen(page, 'fuel-sleep');
+});
+
+test('habits on a rest day after the trial', async ({server, openApp}) => {
+  const athlete = await createAthlete(server);
+  await seedRecords(athlete, [
+    ...createRoutineRecords({title: 'Pack my gym bag', schedules: [GYM_DAYS]}),
+    ...createTrainingRecords(),
+    {type: 'dayStatuses', id: TODAY, data: {date: TODAY, status: 'rest'}},
+  ]);
+  await athlete.client.post('/dev/billing/expire');
+  const page = await openApp(athlete);
+  await pressButton(page, 'Training, Met: rest day');
+  await pressButton(page, 'Morning routine, Nothing scheduled');
+  await pressButton(page, '1 on other days');
+  await captureScreen(page, 'habits-today-rest');
+
+  await pressButton(page, 'Edit morning routine');
+  await expect(page.getByRole('button', {name: 'See plans'})).toBeVisible();
+  await captureScreen(page, 'routines-read-only');
 });
