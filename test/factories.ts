@@ -1,5 +1,6 @@
 import type {Account, AthleteProfile} from '../src/models/account';
 import type {Entitlement, Plan} from '../src/models/billing';
+import type {DailyContent} from '../src/models/content';
 import type {
   CheckIn,
   Course,
@@ -72,6 +73,20 @@ export function createCheckIn(overrides: Partial<CheckIn> = {}): CheckIn {
     notes: {},
     completedAt: NOW,
     ...overrides,
+  };
+}
+
+export function createDailyContent(date = TODAY): DailyContent {
+  return {
+    date,
+    theme: 'Effort',
+    verse: `Verse of ${date}`,
+    verseRef: 'Colossians 3:23',
+    message: 'Do the small things well.',
+    prayer: 'Help me give my best.',
+    quote: 'Effort is a choice.',
+    quoteAuthor: null,
+    prompt: 'What took the most effort today?',
   };
 }
 

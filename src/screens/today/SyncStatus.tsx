@@ -42,7 +42,7 @@ export function SyncStatus(): ReactElement | null {
       <Banner
         tone="warning"
         message={t('today.sync.rejected', {count: rejectedCount})}
-        action={{label: t('common.retry'), onPress: () => void retry()}}
+        action={{label: t('today.sync.retry'), onPress: () => void retry()}}
       />
     );
   }
