@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {act, render, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {installSession} from '../dev/installSession';
@@ -29,6 +30,14 @@ interface RenderedApp {
   readStoredRecords(): Promise<RecordReader>;
 }
 
+/** After mounting, the tab navigator runs a mocked 16 ms animation and then updates 32 ms later. */
+function flushTabNavigator(): Promise<void> {
+  return act(async () => {
+    await sleep(16);
+    await sleep(32);
+  });
+}
+
 /** Renders the whole app, with its real stores and navigation, over fake services. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
   const {account = createAccount(), records = [], services = createTestServices()} = options;
@@ -47,6 +56,7 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   jest.mocked(services.display.hideLaunchScreen).mockClear();
   render(<App services={services} />);
   await waitFor(() => expect(services.display.hideLaunchScreen).toHaveBeenCalled());
+  await flushTabNavigator();
 
   return {
     services,

@@ -1,10 +1,13 @@
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 import {setUpTests} from 'react-native-reanimated';
 import '../translations/i18n';
 
 setUpTests();
 // The first render of the whole app takes seconds on a busy machine.
 configure({asyncUtilTimeout: 15_000});
+// Queries notify their components from a timer, which runs outside any act() of a test.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 // An event socket that never opens. Live events are tested against the real server, in e2e/.
 Object.assign(globalThis, {

@@ -1,5 +1,5 @@
 import {setServerClock} from '../../dev/devApi';
-import {createCheckIn} from '../../test/factories';
+import {createCheckInRecords} from '../../test/checkInRecords';
 import {captureScreen} from '../support/captureScreen';
 import {saveCheckIn} from '../support/checkIn';
 import {expect, test} from '../support/fixtures';
@@ -10,7 +10,7 @@ test('check-in', async ({server, openApp}) => {
   const athlete = await createAthlete(server);
   await seedRecords(
     athlete,
-    ['2027-01-13', '2027-01-14'].map(id => ({type: 'checkIns', id, data: createCheckIn({date: id})})),
+    createCheckInRecords(['2027-01-13', '2027-01-14']),
   );
   await setServerClock(server.client, '2027-01-15T17:00:00Z');
   const page = await openApp(athlete);

@@ -35,17 +35,7 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen
-      footer={
-        <Button
-          label={t('auth.welcome.submit')}
-          isLoading={formState.isSubmitting}
-          onPress={submitEmail}
-        />
-      }>
-      {hasSessionExpired && (
-        <Banner icon="lock" title={t('auth.expired.title')} message={t('auth.expired.message')} />
-      )}
-      <WelcomeHero />
+      footer={<>
       <FormTextField
         control={control}
         name="email"
@@ -60,6 +50,16 @@ export function WelcomeScreen(): ReactElement {
         returnKeyType="send"
         onSubmitEditing={() => void submitEmail()}
       />
+        <Button
+          label={t('auth.welcome.submit')}
+          isLoading={formState.isSubmitting}
+          onPress={submitEmail}
+        /></>
+      }>
+      {hasSessionExpired && (
+        <Banner icon="lock" title={t('auth.expired.title')} message={t('auth.expired.message')} />
+      )}
+      <WelcomeHero />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createTestServices} from '../../../test/createTestServices';
-import {createAccount, createCheckIn, createProfile} from '../../../test/factories';
+import {createAccount, createProfile} from '../../../test/factories';
 import {type FakeApi, type FakeRoutes, Refusal} from '../../../test/fakeApi';
 import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
 import {renderApp, resumeApp} from '../../../test/renderApp';
@@ -41,7 +42,7 @@ async function expireSessionWithQueue() {
   const store = await openRecordStore(createUserStorage(services.storage, createAccount().id));
   await store
     .getState()
-    .write(() => QUEUED_DATES.map(id => ({type: 'checkIns', id, data: createCheckIn({date: id})})), 1);
+    .write(() => createCheckInRecords(QUEUED_DATES), 1);
   const {api} = await renderApp({services});
   await waitFor(() => expect(services.push.scheduledReminders).not.toEqual([]));
   api.routes = {'GET /account': () => Promise.reject(new Refusal('unauthenticated'))};

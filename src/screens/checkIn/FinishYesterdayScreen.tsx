@@ -7,6 +7,9 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useEditableYesterday} from '../../hooks/checkIn/useEditableYesterday';
 import type {LocalDate} from '../../models/calendar';
+import {FuelCard} from '../fuel/FuelCard';
+import {RoutineCards} from '../routines/RoutineCards';
+import {TrainingCard} from '../training/TrainingCard';
 import {CheckInCard} from './CheckInCard';
 import {formatWeekday} from './formatWeekday';
 
@@ -34,6 +37,9 @@ export function FinishYesterdayScreen({route}: StaticScreenProps<{date: LocalDat
     <Screen header={header}>
       <Banner icon="clock" message={t('checkIn.yesterday.notice', {weekday})} />
       <CheckInCard date={date} />
+      <RoutineCards date={date} />
+      <TrainingCard date={date} />
+      <FuelCard date={date} />
     </Screen>
   );
 }

@@ -89,7 +89,7 @@ export function RookieRatings({draft, onRate}: RookieRatingsProps): ReactElement
     <>
       <WizardProgress step={stepIndex + 1} stepCount={AREAS.length} />
       <View aria-live="polite" className="items-center pt-2">
-        <IconTile icon={area ?? 'star'} color={area ?? 'yellow'} size={64} />
+        <IconTile icon={area ?? 'trophy'} color={area ?? 'yellow'} size={64} />
         <AppText variant="title" isHeading className="mt-2">
           {title}
         </AppText>

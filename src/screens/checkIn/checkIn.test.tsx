@@ -1,14 +1,13 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {rateAllAreas, saveCheckIn} from '../../../test/checkInActions';
+import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createTestServices, type TestServices} from '../../../test/createTestServices';
 import {createAccount, createCheckIn, createProfile, NOW, TODAY} from '../../../test/factories';
 import {renderApp, resumeApp} from '../../../test/renderApp';
-import type {RecordChange} from '../../models/records';
 
 const YESTERDAY = '2027-01-14';
 const THURSDAY_23_50 = '2027-01-15T04:50:00Z';
 const FRIDAY_09_59 = '2027-01-15T14:59:00Z';
-const TODAYS_CHECK_IN: RecordChange = {type: 'checkIns', id: TODAY, data: createCheckIn()};
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', {name}));
@@ -106,7 +105,7 @@ describe('the form', () => {
 describe('editing', () => {
   it('changes a rating and keeps the completion time', async () => {
     const services = createTestServices('2027-01-15T23:00:00Z');
-    const {readStoredRecords} = await renderApp({records: [TODAYS_CHECK_IN], services});
+    const {readStoredRecords} = await renderApp({records: createCheckInRecords([TODAY]), services});
     await pressButton(/^Edit check-in/);
 
     await userEvent.press(screen.getByLabelText('Mental 5 of 5'));
@@ -118,7 +117,7 @@ describe('editing', () => {
   });
 
   it('asks before discarding a change', async () => {
-    await renderApp({records: [TODAYS_CHECK_IN]});
+    await renderApp({records: createCheckInRecords([TODAY])});
     await pressButton(/^Edit check-in/);
     await userEvent.press(screen.getByLabelText('Mental 5 of 5'));
 
@@ -133,7 +132,7 @@ describe('at midnight', () => {
   it('turns the day on resume, with nothing rated', async () => {
     const {services} = await renderApp({
       services: createTestServices(THURSDAY_23_50),
-      records: [{type: 'checkIns', id: YESTERDAY, data: createCheckIn({date: YESTERDAY})}],
+      records: createCheckInRecords([YESTERDAY]),
     });
 
     await resumeAfterMinutes(services, 20);

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {useToday} from '../../hooks/clock/useClock';
 import type {AthleteDetails} from '../../hooks/onboarding/useOnboarding';
@@ -50,9 +49,6 @@ export function AthleteStepFields({step, form, onSubmit}: AthleteStepFieldsProps
         <>
           <BirthYearField {...bindField('birthYear')} autoFocus onSubmitEditing={onSubmit} />
           {needsBirthday && <BirthdayField {...bindField('hasHadBirthday')} />}
-          {isUnder13 && !(needsBirthday && values.hasHadBirthday === null) && (
-            <Banner icon="shield" message={t('onboarding.birthYear.under13')} />
-          )}
         </>
       );
     case 'sport':

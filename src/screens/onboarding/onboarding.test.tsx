@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createAccount} from '../../../test/factories';
 import {type FakeApi, Refusal} from '../../../test/fakeApi';
 import {renderApp} from '../../../test/renderApp';
@@ -150,6 +150,6 @@ it('registers a parent by name', async () => {
 
   await pressButton('Not now');
 
-  await screen.findByRole('button', {name: 'Settings'});
+  await waitFor(() => expect(screen.queryByText('Know when to reach out')).toBeNull());
   expect(listPostedBodies(api)).toEqual([{displayName: 'Dana R', role: 'parent'}]);
 });

@@ -18,7 +18,6 @@ export function BirthYearField({onChange, ...textFieldProps}: BirthYearFieldProp
       placeholder={t('onboarding.birthYear.placeholder')}
       leadingIcon="birthday"
       inputMode="numeric"
-      autoComplete="birthdate-year"
       onChangeText={onChange}
     />
   );

@@ -7,7 +7,7 @@ import {listAvailableLevels} from '../../domain/levels';
 import type {Level} from '../../models/account';
 
 const LEVEL_ICONS = {
-  rookie: {icon: 'star', iconColor: 'yellow'},
+  rookie: {icon: 'child', iconColor: 'yellow'},
   varsity: {icon: 'badge', iconColor: 'mental'},
   elite: {icon: 'trophy', iconColor: 'lavender'},
   pro: {icon: 'crown', iconColor: 'lime'},
