@@ -24,7 +24,10 @@ test('a check-in made offline uploads on reconnect', async ({server, openApp}) =
   await expect(page.getByText('waiting to sync')).toBeHidden();
 });
 
-test('a check-in queued before the session ended uploads after signing in', async ({server, openApp}) => {
+test('a check-in queued before the session ended uploads after signing in', async ({
+  server,
+  openApp,
+}) => {
   const athlete = await createAthlete(server);
   const page = await openApp(athlete);
   await expect(page.getByText('Prayer', {exact: true})).toBeVisible();

@@ -23,24 +23,31 @@ async function answerAthleteSteps(page: Page): Promise<void> {
   await pressContinue(page);
 }
 
-test('a new athlete starts with a streak of 0 and empty lists', {tag: '@check-1'}, async ({server, openApp}) => {
-  const page = await openApp();
+test(
+  'a new athlete starts with a streak of 0 and empty lists',
+  {tag: '@check-1'},
+  async ({server, openApp}) => {
+    const page = await openApp();
 
-  await signInByEmail(page, server, createEmail());
-  await answerAthleteSteps(page);
-  await page.getByRole('button', {name: 'Allow notifications'}).click();
+    await signInByEmail(page, server, createEmail());
+    await answerAthleteSteps(page);
+    await page.getByRole('button', {name: 'Allow notifications'}).click();
 
-  await expect(page.getByRole('group', {name: 'Daily Standard'})).toContainText('0 of 5');
-  await expect(page.getByRole('img', {name: '0-day streak'})).toBeVisible();
-  await expect(page.getByText('Win the morning and the night')).toBeVisible();
-  await page.getByRole('tab', {name: 'Goals'}).click();
-  await expect(page.getByText('What are you chasing?')).toBeVisible();
-  await page.getByRole('tab', {name: 'Mindset'}).click();
-  await page.getByRole('button', {name: /^Journal/}).click();
-  await expect(page.getByText('Your first page is waiting')).toBeVisible();
-});
+    await expect(page.getByRole('group', {name: 'Daily Standard'})).toContainText('0 of 5');
+    await expect(page.getByRole('img', {name: '0-day streak'})).toBeVisible();
+    await expect(page.getByText('Win the morning and the night')).toBeVisible();
+    await page.getByRole('tab', {name: 'Goals'}).click();
+    await expect(page.getByText('What are you chasing?')).toBeVisible();
+    await page.getByRole('tab', {name: 'Mindset'}).click();
+    await page.getByRole('button', {name: /^Journal/}).click();
+    await expect(page.getByText('Your first page is waiting')).toBeVisible();
+  },
+);
 
-test('a lost onboarding response leaves the athlete with an open journal', async ({server, openApp}) => {
+test('a lost onboarding response leaves the athlete with an open journal', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await signInUser(server));
   await answerAthleteSteps(page);
   await page.route('**/account/athlete', async route => {
@@ -74,7 +81,9 @@ test('a returning athlete signs in with a resent code', async ({server, openApp}
 
   await page.getByRole('button', {name: 'Send a new code'}).click();
   await expect(page.getByText('New code sent')).toBeVisible();
-  await page.getByRole('textbox', {name: 'Sign-in code'}).fill(await fetchSignInCode(server, email));
+  await page
+    .getByRole('textbox', {name: 'Sign-in code'})
+    .fill(await fetchSignInCode(server, email));
 
   await expect(page.getByRole('group', {name: 'Daily Standard'})).toBeVisible();
 });

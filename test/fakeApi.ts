@@ -53,3 +53,9 @@ export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
   };
   return api;
 }
+
+/** Keeps the app online: a request without a route would otherwise count as a lost connection. */
+export function refuseOtherRoutes(routes: FakeRoutes): FakeRoutes {
+  const refuse = (): Promise<never> => Promise.reject(new Refusal('service_unavailable'));
+  return new Proxy(routes, {get: (target, route: string) => target[route] ?? refuse});
+}

@@ -8,10 +8,7 @@ import {createAthlete, seedRecords} from '../support/users';
 test('check-in', async ({server, openApp}) => {
   await setServerClock(server.client, '2027-01-13T17:00:00Z');
   const athlete = await createAthlete(server);
-  await seedRecords(
-    athlete,
-    createCheckInRecords(['2027-01-13', '2027-01-14']),
-  );
+  await seedRecords(athlete, createCheckInRecords(['2027-01-13', '2027-01-14']));
   await setServerClock(server.client, '2027-01-15T17:00:00Z');
   const page = await openApp(athlete);
   for (const name of ['Physical 4 of 5', 'Mental 5 of 5', 'Spiritual 4 of 5', 'Emotional 3 of 5']) {

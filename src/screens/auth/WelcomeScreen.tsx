@@ -35,26 +35,28 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen
-      footer={<>
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.welcome.email')}
-        placeholder={t('auth.welcome.emailPlaceholder')}
-        hint={t('auth.welcome.emailHint')}
-        leadingIcon="mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={() => void submitEmail()}
-      />
-        <Button
-          label={t('auth.welcome.submit')}
-          isLoading={formState.isSubmitting}
-          onPress={submitEmail}
-        /></>
+      footer={
+        <>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('auth.welcome.email')}
+            placeholder={t('auth.welcome.emailPlaceholder')}
+            hint={t('auth.welcome.emailHint')}
+            leadingIcon="mail"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onSubmitEditing={() => void submitEmail()}
+          />
+          <Button
+            label={t('auth.welcome.submit')}
+            isLoading={formState.isSubmitting}
+            onPress={submitEmail}
+          />
+        </>
       }>
       {hasSessionExpired && (
         <Banner icon="lock" title={t('auth.expired.title')} message={t('auth.expired.message')} />

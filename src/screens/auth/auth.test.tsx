@@ -2,7 +2,7 @@ import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-nati
 import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile} from '../../../test/factories';
-import {type FakeApi, type FakeRoutes, Refusal} from '../../../test/fakeApi';
+import {type FakeApi, type FakeRoutes, Refusal, refuseOtherRoutes} from '../../../test/fakeApi';
 import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
 import {renderApp, resumeApp} from '../../../test/renderApp';
 import type {Account} from '../../models/account';
@@ -12,12 +12,12 @@ import {openRecordStore} from '../../store/recordStore';
 const QUEUED_DATES = ['2027-01-11', '2027-01-12', '2027-01-14'];
 
 function createSignInRoutes(account: Account): FakeRoutes {
-  return {
+  return refuseOtherRoutes({
     ...createSyncRoutes(),
     'POST /auth/request-code': () => null,
     'POST /auth/verify': () => ({token: 'new-token', account}),
     'GET /account': () => account,
-  };
+  });
 }
 
 async function submitEmail(email: string) {
@@ -40,9 +40,7 @@ function listUploadedIds(api: FakeApi) {
 async function expireSessionWithQueue() {
   const services = createTestServices();
   const store = await openRecordStore(createUserStorage(services.storage, createAccount().id));
-  await store
-    .getState()
-    .write(() => createCheckInRecords(QUEUED_DATES), 1);
+  await store.getState().write(() => createCheckInRecords(QUEUED_DATES), 1);
   const {api} = await renderApp({services});
   await waitFor(() => expect(services.push.scheduledReminders).not.toEqual([]));
   api.routes = {'GET /account': () => Promise.reject(new Refusal('unauthenticated'))};

@@ -71,12 +71,13 @@ export function CheckInCard({date}: {date: LocalDate}): ReactElement {
     }
   }
 
+  const ratedCount = AREAS.length - listUnratedAreas(draft).length;
   return (
     <Card aria-label={t('checkIn.title')}>
       <CardHeader
         title={t('checkIn.title')}
         subtitle={isToday ? undefined : t('checkIn.forDay', {weekday: formatWeekday(date)})}
-        detail={t('checkIn.progress', {ratedCount: AREAS.length - listUnratedAreas(draft).length})}
+        detail={isSimple ? undefined : t('checkIn.progress', {ratedCount})}
       />
       {isSimple ? (
         <RookieRatings draft={draft} onRate={rateArea} />

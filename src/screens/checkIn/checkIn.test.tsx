@@ -33,7 +33,13 @@ describe('the form', () => {
     const account = createAccount({profile: createProfile({level: 'rookie'})});
     const {readStoredRecords} = await renderApp({account});
 
-    for (const name of ['Body: Great', 'Mind: Good', 'Faith: Okay', 'Feelings: Low', 'Dreams: Rough']) {
+    for (const name of [
+      'Body: Great',
+      'Mind: Good',
+      'Faith: Okay',
+      'Feelings: Low',
+      'Dreams: Rough',
+    ]) {
       await userEvent.press(screen.getByRole('radio', {name}));
     }
     await pressButton('Save check-in');
@@ -66,7 +72,9 @@ describe('the form', () => {
 
     await saveCheckIn(3);
 
-    expect((await readStoredRecords()).get('checkIns', TODAY)?.notes).toEqual({mental: 'Tough exam'});
+    expect((await readStoredRecords()).get('checkIns', TODAY)?.notes).toEqual({
+      mental: 'Tough exam',
+    });
   });
 
   it('refuses a note over the limit', async () => {

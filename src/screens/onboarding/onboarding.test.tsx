@@ -1,11 +1,11 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createAccount} from '../../../test/factories';
-import {type FakeApi, Refusal} from '../../../test/fakeApi';
+import {type FakeApi, Refusal, refuseOtherRoutes} from '../../../test/fakeApi';
 import {renderApp} from '../../../test/renderApp';
 import {openJournalKeyStore} from '../../store/journalKeyStore';
 
 const NEW_ACCOUNT = createAccount({role: null, displayName: '', profile: null});
-const ATHLETE_ROUTES = {'POST /account/athlete': () => createAccount()};
+const ATHLETE_ROUTES = refuseOtherRoutes({'POST /account/athlete': () => createAccount()});
 
 async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', {name}));
@@ -73,7 +73,7 @@ it('registers no key when the keystore fails', async () => {
 });
 
 it('reaches Today with the same key when a retry finds the account onboarded', async () => {
-  const {api} = await renderApp({account: NEW_ACCOUNT});
+  const {api} = await renderApp({account: NEW_ACCOUNT, routes: refuseOtherRoutes({})});
   await answerUntilPermission();
   await pressButton('Not now');
   await screen.findByRole('button', {name: 'Retry'});
@@ -143,7 +143,7 @@ describe('in the year of the 13th birthday', () => {
 
 it('registers a parent by name', async () => {
   const parent = createAccount({role: 'parent', profile: null});
-  const routes = {'POST /account/adult': () => parent};
+  const routes = refuseOtherRoutes({'POST /account/adult': () => parent});
   const {api} = await renderApp({account: NEW_ACCOUNT, routes});
   await pressButton(/^Parent/);
   await answerStep('Your name', 'Dana R');

@@ -2,18 +2,18 @@ import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {saveCheckIn} from '../../../test/checkInActions';
 import {createTestServices, type TestServices} from '../../../test/createTestServices';
 import {createAccount, createDailyContent, createProfile, TODAY} from '../../../test/factories';
-import {type FakeRoutes, Refusal} from '../../../test/fakeApi';
+import {refuseOtherRoutes} from '../../../test/fakeApi';
 import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
 import {renderApp, resumeApp} from '../../../test/renderApp';
 import {listDates} from '../../domain/calendar';
 import type {RecordWrite} from '../../services/api/records';
 
 const DAY_MS = 86_400_000;
-const CONTENT_ROUTES: FakeRoutes = {
+const CONTENT_ROUTES = refuseOtherRoutes({
   'GET /content': ({params}) => ({
     days: listDates(String(params.startDate), String(params.endDate)).map(createDailyContent),
   }),
-};
+});
 
 /** Caches today's content, then restarts the app offline `dayCount` days later. */
 async function reopenOfflineAfterDays(dayCount: number) {
@@ -22,12 +22,6 @@ async function reopenOfflineAfterDays(dayCount: number) {
   screen.unmount();
   services.clock.offsetMs = dayCount * DAY_MS;
   await renderApp({account: null, services});
-}
-
-/** Keeps the app online: a request without a route would otherwise count as a lost connection. */
-function refuseOtherRoutes(routes: FakeRoutes): FakeRoutes {
-  const refuse = () => Promise.reject(new Refusal('service_unavailable'));
-  return new Proxy(routes, {get: (target, route: string) => target[route] ?? refuse});
 }
 
 function listReminderIds({push}: TestServices) {
@@ -69,7 +63,13 @@ describe('Morning Start', () => {
   });
 
   it('is folded when the day’s gratitude is written', async () => {
-    const data = {type: 'gratitude', date: TODAY, keyId: '', ciphertext: '', createdAt: ''} as const;
+    const data = {
+      type: 'gratitude',
+      date: TODAY,
+      keyId: '',
+      ciphertext: '',
+      createdAt: '',
+    } as const;
 
     await renderApp({records: [{type: 'journalEntries', id: 'entry', data}]});
 
@@ -81,7 +81,7 @@ describe('time zone', () => {
   it('offers to switch to the phone’s zone', async () => {
     const {api} = await renderApp({
       account: createAccount({profile: createProfile({timezone: 'America/Los_Angeles'})}),
-      routes: {'PATCH /account': () => createAccount()},
+      routes: refuseOtherRoutes({'PATCH /account': () => createAccount()}),
     });
 
     await userEvent.press(screen.getByRole('button', {name: 'Switch to New York time'}));
@@ -130,7 +130,10 @@ describe('reminders', () => {
 
     await saveCheckIn(4);
 
-    expect(listReminderIds(services).slice(0, 2)).toEqual(['morning:2027-01-16', 'night:2027-01-16']);
+    expect(listReminderIds(services).slice(0, 2)).toEqual([
+      'morning:2027-01-16',
+      'night:2027-01-16',
+    ]);
   });
 
   it('stay off behind a banner while permission is refused', async () => {
@@ -169,7 +172,9 @@ describe('reminders', () => {
     const {services} = await renderApp();
     await userEvent.press(screen.getByRole('tab', {name: 'Goals'}));
 
-    await act(async () => services.push.emit({kind: 'reminder', title: '', body: '', wasOpened: true}));
+    await act(async () =>
+      services.push.emit({kind: 'reminder', title: '', body: '', wasOpened: true}),
+    );
 
     expect(screen.getByRole('tab', {name: 'Today'})).toBeSelected();
   });
