@@ -37,7 +37,9 @@ function dumpDatabase(databaseName: string) {
 /** Lists `text` as it would appear in the clear, in hexadecimal and at each base64 alignment. */
 function listEncodings(text: string) {
   const bytes = Buffer.from(text);
-  const base64Forms = [0, 1, 2].map(offset => bytes.subarray(offset, offset + 6).toString('base64'));
+  const base64Forms = [0, 1, 2].map(offset =>
+    bytes.subarray(offset, offset + 6).toString('base64'),
+  );
   return [text, bytes.toString('hex'), ...base64Forms];
 }
 
@@ -52,7 +54,9 @@ test('an entry’s text is in no request, database row, log or storage', async (
   page.on('websocket', socket => socket.on('framesent', ({payload}) => traffic.push(`${payload}`)));
   await page.reload();
 
-  await page.getByRole('textbox', {name: 'One thing I’m grateful for'}).fill(`Toast with ${MARKER}`);
+  await page
+    .getByRole('textbox', {name: 'One thing I’m grateful for'})
+    .fill(`Toast with ${MARKER}`);
   await page.getByRole('button', {name: 'Save gratitude'}).click();
   await expect(page.getByRole('button', {name: /^Edit gratitude: Toast/})).toBeVisible();
   await openJournal(page);

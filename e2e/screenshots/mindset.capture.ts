@@ -22,7 +22,7 @@ test('mindset', async ({server, openApp}) => {
     })),
   );
   const page = await openApp(athlete);
-  await expect(page.getByText('Some heavy days lately')).toBeVisible();
+  await expect(page.getByText('Heavy few days?')).toBeVisible();
   await captureScreen(page, 'mindset-support-card');
 
   await page.getByRole('tab', {name: 'Mindset'}).click();

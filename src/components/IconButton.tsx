@@ -19,6 +19,7 @@ interface IconButtonProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
   size?: number;
+  isFilled?: boolean;
   isDisabled?: boolean;
   className?: string;
 }
@@ -30,6 +31,7 @@ export function IconButton({
   variant = 'plain',
   color = variant === 'primary' ? 'onPrimary' : 'text',
   size = 44,
+  isFilled,
   isDisabled = false,
   className,
 }: IconButtonProps): ReactElement {
@@ -46,7 +48,7 @@ export function IconButton({
         isDisabled && 'opacity-30',
         className,
       )}>
-      <Icon name={icon} color={color} size={Math.round(size * 0.45)} />
+      <Icon name={icon} color={color} size={Math.round(size * 0.45)} isFilled={isFilled} />
     </Pressable>
   );
 }

@@ -41,6 +41,7 @@ function SessionRun({sessionId, timer}: {sessionId: SessionId; timer: Timer}): R
         <IconButton
           variant="tonal"
           size={52}
+          isFilled
           icon="previous"
           label={t('mindset.guided.previous')}
           isDisabled={stepIndex === 0}
@@ -50,6 +51,7 @@ function SessionRun({sessionId, timer}: {sessionId: SessionId; timer: Timer}): R
         <IconButton
           variant="tonal"
           size={52}
+          isFilled
           icon="next"
           label={t('mindset.guided.skip')}
           onPress={() => timer.seek(nextStepMs)}

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {ChipGroup} from '../../components/ChipGroup';
 import {IconTile} from '../../components/IconTile';
 import {Pill} from '../../components/Pill';
 import {SectionHeading} from '../../components/SectionHeading';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {
   getSessionDurationMs,
   listSessionIds,
@@ -57,7 +57,7 @@ export function GuidedSessions(): ReactElement {
   return (
     <>
       <SectionHeading title={t('mindset.guided.title')} />
-      <ChipGroup
+      <SegmentedControl
         label={t('mindset.guided.filter')}
         options={SESSION_CATEGORIES.map(value => ({
           value,

@@ -139,9 +139,11 @@ describe('guided sessions', () => {
 });
 
 describe('support', () => {
-  const lowDays = ['2027-01-11', '2027-01-13', '2027-01-14'].map(
-    (date): RecordChange => ({type: 'checkIns', id: date, data: createCheckIn({date, emotional: 2})}),
-  );
+  const lowDays = ['2027-01-11', '2027-01-13', '2027-01-14'].map((date): RecordChange => ({
+    type: 'checkIns',
+    id: date,
+    data: createCheckIn({date, emotional: 2}),
+  }));
 
   it('offers a call to 988 on Today without an entitlement', async () => {
     await renderApp({records: lowDays, routes: EXPIRED_ROUTES});
@@ -157,7 +159,7 @@ describe('support', () => {
 
     await pressButton('Hide this card');
 
-    await waitFor(() => expect(screen.queryByText('Some heavy days lately')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Heavy few days?')).toBeNull());
   });
 
   it('gives the number when the phone cannot send a text', async () => {

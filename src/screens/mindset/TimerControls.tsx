@@ -10,6 +10,7 @@ export function PauseButton({timer}: {timer: Timer}): ReactElement {
     <IconButton
       variant="primary"
       size={68}
+      isFilled
       icon={timer.isRunning ? 'pause' : 'play'}
       label={t(timer.isRunning ? 'mindset.pause' : 'mindset.resume')}
       onPress={timer.togglePause}

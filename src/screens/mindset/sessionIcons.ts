@@ -4,7 +4,7 @@ import type {FillName} from '../../theme/colors';
 
 export const SESSION_ICONS: Record<SessionId, {icon: IconName; color: FillName}> = {
   beforeGame: {icon: 'streak', color: 'peach'},
-  afterMistake: {icon: 'refresh', color: 'sky'},
+  afterMistake: {icon: 'next', color: 'sky'},
   onBench: {icon: 'team', color: 'mint'},
   pressureMoment: {icon: 'trophy', color: 'yellow'},
   afterLoss: {icon: 'cloud', color: 'sky'},

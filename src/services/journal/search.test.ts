@@ -1,4 +1,8 @@
-import {createDailyEntries, createEntryChange, type EntryChange} from '../../../test/journalEntries';
+import {
+  createDailyEntries,
+  createEntryChange,
+  type EntryChange,
+} from '../../../test/journalEntries';
 import * as cipher from './cipher';
 import {createEntrySearch} from './search';
 
