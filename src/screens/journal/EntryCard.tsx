@@ -32,7 +32,7 @@ export const EntryCard = memo(function JournalEntryCard({
       />
       {content.status === 'readable' ? (
         <AppText numberOfLines={3}>
-          {content.text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+          {content.text.replace(/\s+/g, ' ').slice(0, PREVIEW_LENGTH)}
         </AppText>
       ) : (
         <Pill

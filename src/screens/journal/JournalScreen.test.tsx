@@ -2,7 +2,8 @@ import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-nati
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile} from '../../../test/factories';
 import {createDailyEntries, createEntryChange} from '../../../test/journalEntries';
-import {renderApp} from '../../../test/renderApp';
+import {renderApp, resumeApp} from '../../../test/renderApp';
+import {openTab, pressButton} from '../../../test/userActions';
 import * as cipher from '../../services/journal/cipher';
 import {formatRecoveryCode} from '../../services/journal/recoveryCode';
 
@@ -13,13 +14,9 @@ function createAthlete(journalKeyId: string | null = cipher.deriveJournalKey(SEC
   return createAccount({profile: createProfile({journalKeyId})});
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function openJournal(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({account: createAthlete(), journalSecret: SECRET, ...options});
-  await userEvent.press(screen.getByRole('tab', {name: 'Mindset'}));
+  await openTab('Mindset');
   await pressButton(/for your eyes only/i);
   return app;
 }
@@ -112,6 +109,45 @@ describe('entries', () => {
     await writeEntry('Pancakes', 'Gratitude');
 
     expect(await screen.findByRole('button', {name: /Pancakes/})).toBeOnTheScreen();
+  });
+});
+
+describe('morning gratitude', () => {
+  async function typeGratitude(text: string) {
+    const app = await renderApp({account: createAthlete(), journalSecret: SECRET});
+    fireEvent.changeText(screen.getByLabelText('One thing I’m grateful for'), text);
+    return app;
+  }
+
+  it('keeps its date when it is saved after midnight', async () => {
+    const {services, readStoredRecords} = await typeGratitude('A late win');
+    services.clock.offsetMs = 13 * 3_600_000;
+    await resumeApp();
+
+    await pressButton('Save gratitude');
+
+    await waitFor(async () =>
+      expect((await readStoredRecords()).list('journalEntries')).toMatchObject([
+        {type: 'gratitude', date: '2027-01-15'},
+      ]),
+    );
+  });
+
+  it('opens the saved text for editing', async () => {
+    await typeGratitude('My team');
+    await pressButton('Save gratitude');
+
+    await pressButton('Edit gratitude: My team');
+
+    expect(getEntryField()).toHaveDisplayValue('My team');
+  });
+
+  it('becomes writable once the recovery code is entered', async () => {
+    await renderApp({account: createAthlete()});
+
+    await enterCode(formatRecoveryCode(SECRET));
+
+    expect(await screen.findByLabelText('One thing I’m grateful for')).toBeOnTheScreen();
   });
 });
 
@@ -220,6 +256,6 @@ describe('recovery', () => {
 
     await pressButton('Back');
 
-    await waitFor(() => expect(screen.getByText('Your journal is locked')).toBeOnTheScreen());
+    expect(await screen.findByText('Your journal is locked')).toBeOnTheScreen();
   });
 });

@@ -1,8 +1,9 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createCheckIn, createProfile} from '../../../test/factories';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {openTab, pressButton} from '../../../test/userActions';
 import type {RecordChange} from '../../models/records';
 
 const EXPIRED_ROUTES = {
@@ -15,13 +16,9 @@ const EXPIRED_ROUTES = {
   }),
 };
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function openMindset(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
-  await userEvent.press(screen.getByRole('tab', {name: 'Mindset'}));
+  await openTab('Mindset');
   return {
     ...app,
     /** Spends `seconds` in the background, where no timer fires. */
