@@ -1,14 +1,18 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-/** React Navigation updates the tab view from a 32 ms timer after each change of tab. */
-const TAB_TRANSITION_MS = 100;
+/** Longer than the timers from which the tab view (32 ms) and FlatList (50 ms) update. */
+const DEFERRED_UPDATE_MS = 100;
+
+/** Lets the deferred updates of the tab view and of lists run inside `act`. */
+export function flushDeferredUpdates(): Promise<void> {
+  return act(() => new Promise<void>(resolve => setTimeout(resolve, DEFERRED_UPDATE_MS)));
+}
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', {name}));
 }
 
-/** Selects a tab and lets its transition end inside `act`. */
 export async function openTab(name: string): Promise<void> {
   await userEvent.press(screen.getByRole('tab', {name}));
-  await act(() => new Promise<void>(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
+  await flushDeferredUpdates();
 }

@@ -3,7 +3,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile} from '../../../test/factories';
 import {createDailyEntries, createEntryChange} from '../../../test/journalEntries';
 import {renderApp, resumeApp} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
+import {flushDeferredUpdates, openTab, pressButton} from '../../../test/userActions';
 import * as cipher from '../../services/journal/cipher';
 import {formatRecoveryCode} from '../../services/journal/recoveryCode';
 
@@ -18,6 +18,7 @@ async function openJournal(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({account: createAthlete(), journalSecret: SECRET, ...options});
   await openTab('Mindset');
   await pressButton(/for your eyes only/i);
+  await flushDeferredUpdates();
   return app;
 }
 
@@ -157,6 +158,7 @@ describe('list', () => {
     await openJournal({records: [gratitude, createEntryChange(SECRET, 'Long day')]});
 
     await userEvent.press(screen.getByRole('radio', {name: 'Daily Download'}));
+    await flushDeferredUpdates();
 
     expect(screen.getByText('Long day')).toBeOnTheScreen();
     expect(screen.queryByText('Pancakes')).toBeNull();
