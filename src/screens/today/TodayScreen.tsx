@@ -5,6 +5,7 @@ import {TrialBanner} from '../billing/TrialBanner';
 import {DailyStandard} from '../checkIn/DailyStandard';
 import {FinishYesterdayCard} from '../checkIn/FinishYesterdayCard';
 import {ConnectCard} from '../connections/ConnectCard';
+import {LinkNotices} from '../connections/LinkNotices';
 import {ConsentBanner} from '../families/ConsentBanner';
 import {FuelCard} from '../fuel/FuelCard';
 import {WeekGoalCard} from '../goals/WeekGoalCard';
@@ -30,6 +31,7 @@ export function TodayScreen(): ReactElement {
       <TimeZoneBanner />
       <NotificationsOffBanner isDismissible />
       <ConsentBanner />
+      <LinkNotices />
       <ScoreHero />
       <UnreadNotes />
       <FinishYesterdayCard visibleWhen="missed" />
