@@ -75,7 +75,7 @@ test('progress with history', async ({server, openApp}) => {
   await seedRecords(athlete, createHistory());
   const page = await openApp(athlete);
 
-  await expect(page.getByText('Your week in review')).toBeVisible();
+  await expect(page.getByText('Week in review')).toBeVisible();
   await captureScreen(page, 'seasons-monday');
   await pressButton(page, 'See your review');
   await captureScreen(page, 'seasons-review');

@@ -28,6 +28,13 @@ export function parseBadgeKind(kind: string): BadgeKindParts | null {
   return subject && threshold ? {subject, threshold} : null;
 }
 
+/** Lists the badges that `subject` holds, lowest first. */
+export function listEarnedThresholds(reader: RecordReader, subject: string): BadgeThreshold[] {
+  return BADGE_THRESHOLDS.filter(threshold =>
+    reader.get('badges', formatBadgeKind(subject, threshold)),
+  );
+}
+
 function listUnearnedThresholds(reader: RecordReader, subject: string): BadgeThreshold[] {
   return BADGE_THRESHOLDS.filter(
     threshold => !reader.get('badges', formatBadgeKind(subject, threshold)),

@@ -6,6 +6,7 @@ import {
   getIsoWeekday,
   getLocalDate,
   getLocalTime,
+  getMonthStart,
   getWeekStart,
   listDates,
   listWeekDates,
@@ -106,5 +107,15 @@ describe('getEditableDates', () => {
 
   it('closes yesterday at 10:00', () => {
     expect(getEditableDates('2027-01-01', '10:00')).toEqual(['2027-01-01']);
+  });
+});
+
+describe('getMonthStart', () => {
+  it.each([
+    ['2027-01-31', 0, '2027-01-01'],
+    ['2027-01-31', 1, '2027-02-01'],
+    ['2027-01-15', -1, '2026-12-01'],
+  ])('moves %s by %i months to %s', (date, monthOffset, expected) => {
+    expect(getMonthStart(date, monthOffset)).toBe(expected);
   });
 });

@@ -1,16 +1,14 @@
 import {useCallback, useEffect} from 'react';
 import {
-  BADGE_THRESHOLDS,
   type BadgeKindParts,
   type BadgeThreshold,
   CHECK_IN_SUBJECT,
-  formatBadgeKind,
   getNextBadge,
+  listEarnedThresholds,
   type NextBadge,
   parseBadgeKind,
 } from '../../domain/badges';
 import {countCurrentCheckInStreak, countCurrentHabitStreak} from '../../domain/streak';
-import type {RecordReader} from '../../models/records';
 import {useToday} from '../clock/useClock';
 import {useStoredValue} from '../preferences/useStoredValue';
 import {useRecords} from '../records/useRecords';
@@ -60,12 +58,6 @@ export function useNextBadge(subject: string): NextBadge | null {
       : countCurrentCheckInStreak(records, today);
     return getNextBadge(records, subject, currentStreak);
   });
-}
-
-function listEarnedThresholds(records: RecordReader, subject: string): BadgeThreshold[] {
-  return BADGE_THRESHOLDS.filter(threshold =>
-    records.get('badges', formatBadgeKind(subject, threshold)),
-  );
 }
 
 interface EarnedBadges {

@@ -95,8 +95,8 @@ export function BadgeShelf(): ReactElement {
         {t('progress.badges.habits')}
       </AppText>
       {habits.map(({id, title, thresholds}) => (
-        <View key={id} className="flex-row items-center gap-2">
-          <AppText weight="medium" numberOfLines={3} className="flex-1">
+        <View key={id} className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <AppText weight="medium" className="min-w-32 flex-1">
             {title}
           </AppText>
           <BadgeSet label={title} variant="habit" earnedThresholds={thresholds} />

@@ -32,12 +32,13 @@ export function ScoreHero(): ReactElement {
           <ScoreDial dailyScore={dailyScore} caption={t('progress.hero.today')} />
           <WeekStrip days={days} />
         </Card>
+        {/* Rotated, because the icon is an exclamation mark and would read as a warning. */}
         <IconButton
           icon="info"
           color="secondary"
           label={t('progress.hero.explain')}
           onPress={() => navigation.navigate('DayDetail', {date: today})}
-          className="absolute right-1 top-0"
+          className="absolute right-1 top-0 rotate-180"
         />
       </View>
     </>

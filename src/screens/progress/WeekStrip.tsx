@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {ScoreRing} from '../../components/ScoreRing';
@@ -8,11 +8,12 @@ import {toDisplayDate} from '../../domain/calendar';
 import type {DaySummary} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
 
-const RING_SIZE = 34;
+const MIN_REGULAR_WIDTH = 360;
 
 /** A ring for each day's score. Whatever holds the strip describes it to screen readers. */
 export function WeekStrip({days}: {days: readonly DaySummary[]}): ReactElement {
   const today = useToday();
+  const ringSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 30 : 34;
   return (
     <View aria-hidden className="flex-row justify-between">
       {days.map(({date, score, state}) => (
@@ -26,11 +27,11 @@ export function WeekStrip({days}: {days: readonly DaySummary[]}): ReactElement {
           {state === 'away' ? (
             <View
               className="items-center justify-center rounded-full bg-accent-soft"
-              style={{width: RING_SIZE, height: RING_SIZE}}>
+              style={{width: ringSize, height: ringSize}}>
               <Icon name="away" size={18} color="accent" isFilled />
             </View>
           ) : (
-            <ScoreRing score={score} size={RING_SIZE}>
+            <ScoreRing score={score} size={ringSize}>
               <AppText variant="caption" weight="semibold">
                 {format(toDisplayDate(date), 'd')}
               </AppText>

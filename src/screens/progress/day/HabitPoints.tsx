@@ -6,8 +6,9 @@ import {AppText} from '../../../components/AppText';
 import {CheckMark} from '../../../components/CheckMark';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {type DailyScore, FUEL_FIELDS, FUEL_TARGETS, type ItemPoints} from '../../../domain/score';
-import {useDayRoutines, useDayTraining} from '../../../hooks/progress/useDayItems';
 import {useRecord} from '../../../hooks/records/useRecords';
+import {useRoutineDay} from '../../../hooks/routines/useRoutineDay';
+import {useTrainingDay} from '../../../hooks/training/useTrainingDay';
 import type {LocalDate} from '../../../models/calendar';
 import {formatAmount} from '../../training/formatAmount';
 import {PointsCard} from './PointsCard';
@@ -54,13 +55,14 @@ function AmountRow({name, amount, target, targetText}: AmountRowProps): ReactEle
 
 export function RoutinePoints({date, part}: PartProps<'routines'>): ReactElement {
   const {t} = useTranslation();
-  const routines = useDayRoutines(date);
+  const morning = useRoutineDay('morning', date);
+  const night = useRoutineDay('night', date);
   return (
     <PointsCard
       part="routines"
       points={part.points}
       explanation={explainItems(t, 'routines', part)}>
-      {routines.map(({id, title, isDone}) => (
+      {[...morning.dueHabits, ...night.dueHabits].map(({id, title, isDone}) => (
         <View
           key={id}
           role="group"
@@ -79,15 +81,15 @@ export function RoutinePoints({date, part}: PartProps<'routines'>): ReactElement
 
 export function TrainingPoints({date, part}: PartProps<'training'>): ReactElement {
   const {t} = useTranslation();
-  const items = useDayTraining(date);
+  const {dueItems} = useTrainingDay(date);
   const explanation = part.isMetByStatus
     ? t('progress.day.training.metByStatus')
     : explainItems(t, 'training', part);
   return (
     <PointsCard part="training" points={part.points} explanation={explanation}>
-      {items.map(({id, name, unit, amount, dailyTarget}) => (
+      {dueItems.map(({itemId, name, unit, amount, dailyTarget}) => (
         <AmountRow
-          key={id}
+          key={itemId}
           name={name}
           amount={amount}
           target={dailyTarget}
