@@ -84,6 +84,8 @@ async function downloadRecentDays(context: SyncContext, versions: Versions): Pro
 export async function downloadChanges(context: SyncContext, versions: Versions): Promise<void> {
   const {syncStore} = context;
   if (syncStore.getState().checkpoint.hasFullHistory) {
+    // Badges come first, or the records that earned one on another phone would earn it here again.
+    await downloadTypes(context, ['badges'], versions);
     return downloadTypes(context, RECORD_TYPES, versions);
   }
   try {

@@ -129,3 +129,15 @@ it('corrects a skewed clock by the time of the server', async () => {
 
   expect(getCorrectedTime(phone.context)).toBe(Date.parse(NOW));
 });
+
+it('downloads badges before the records that earn them', async () => {
+  const phone = await createPhone({
+    'GET /sync/state': () => createSyncState({checkIns: 1, badges: 2}),
+  });
+  await phone.context.syncStore.getState().saveCheckpoint({hasFullHistory: true});
+
+  await synchronize(phone.context);
+
+  const routes = phone.api.requests.map(request => request.route);
+  expect(routes.slice(1, 3)).toEqual(['GET /records/badges', 'GET /records/checkIns']);
+});

@@ -1,3 +1,4 @@
+import {isAwayDate} from '../../domain/away';
 import {
   calculateDailyScore,
   calculateWeeklyScore,
@@ -26,7 +27,14 @@ export function useWeeklyScore(date: LocalDate): WeeklyScore {
   return useRecords(records => calculateWeeklyScore(records, date, range));
 }
 
+/** Also marks future days of planned time away, so that charts show them ahead of time. */
 export function useDaySummaries(dates: readonly LocalDate[]): DaySummary[] {
   const range = useScoringRange();
-  return useRecords(records => dates.map(date => summarizeDay(records, date, range)));
+  return useRecords(records =>
+    dates.map(date =>
+      date > range.today && isAwayDate(records, date)
+        ? {date, score: null, state: 'away'}
+        : summarizeDay(records, date, range),
+    ),
+  );
 }

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
+import {listWeekDates} from '../../domain/calendar';
 import {formatScore} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
-import {useDailyScore, useWeeklyScore} from '../../hooks/progress/useScores';
+import {useDailyScore, useDaySummaries} from '../../hooks/progress/useScores';
 import {AwayBanner} from '../seasons/AwayBanner';
 import {describeScoreParts, ScoreDial} from './ScoreDial';
 import {WeekStrip} from './WeekStrip';
@@ -16,7 +17,7 @@ export function ScoreHero(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const dailyScore = useDailyScore(today);
-  const {days} = useWeeklyScore(today);
+  const days = useDaySummaries(listWeekDates(today));
 
   return (
     <>

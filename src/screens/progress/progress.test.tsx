@@ -78,6 +78,15 @@ describe('Progress', () => {
     expect(screen.getByRole('button', {name: 'Previous month'})).toBeDisabled();
   });
 
+  it('marks planned time away on the calendar', async () => {
+    const period = {startDate: '2027-01-20', endDate: '2027-01-20'};
+    await openProgress({
+      records: [...createCheckInRecords([TODAY]), {type: 'awayPeriods', id: 'trip', data: period}],
+    });
+
+    expect(screen.getByLabelText('Wednesday, January 20: time away')).toBeOnTheScreen();
+  });
+
   it('names the areas in a Rookie’s words', async () => {
     await openProgress({
       account: createAccount({profile: createProfile({level: 'rookie'})}),
