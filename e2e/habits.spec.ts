@@ -43,6 +43,7 @@ test(
   'a full check-in, half the routines, training and fuel score 87.5',
   {tag: '@check-3'},
   async ({server, openApp}) => {
+    test.slow(true, 'It builds a whole day through five screens.');
     const page = await openApp(await createAthlete(server));
     await completeCheckIn(page, 5);
 

@@ -14,6 +14,7 @@ export function SleepSheet({log, onClose}: {log: FuelLog; onClose: () => void}):
   return (
     <AmountSheet
       title={t('fuel.sleep.title')}
+      date={log.date}
       label={t('fuel.sleep.label')}
       hint={t('fuel.sleep.hint')}
       suffix={t('fuel.sleep.suffix')}

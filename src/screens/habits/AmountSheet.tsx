@@ -8,9 +8,13 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {FormTextField} from '../../components/FormTextField';
 import {Sheet} from '../../components/Sheet';
+import {getIsoWeekday} from '../../domain/calendar';
 import {createDecimalSchema} from '../../domain/fields';
 import type {NumberRange} from '../../domain/limits';
+import {useToday} from '../../hooks/clock/useClock';
+import type {LocalDate} from '../../models/calendar';
 import {useConfirmDiscard} from '../shared/useDiscardGuard';
+import {formatWeekday} from './weekdays';
 
 interface AmountFormProps {
   label: string;
@@ -71,11 +75,15 @@ function AmountForm({
   );
 }
 
-/** Asks for one number. It is open for as long as it is mounted. */
+/** Asks for one number for `date`, and names that day unless it is today. It is open while mounted. */
 export function AmountSheet({
   title,
+  date,
   ...formProps
-}: AmountFormProps & {title: string}): ReactElement {
+}: AmountFormProps & {title: string; date: LocalDate}): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const weekday = formatWeekday(getIsoWeekday(date), 'full');
   const confirmDiscard = useConfirmDiscard();
   const [hasDraft, setHasDraft] = useState(false);
 
@@ -86,7 +94,11 @@ export function AmountSheet({
   }
 
   return (
-    <Sheet isOpen title={title} hasDraft={hasDraft} onClose={requestClose}>
+    <Sheet
+      isOpen
+      title={date === today ? title : t('habits.titleForDay', {title, weekday})}
+      hasDraft={hasDraft}
+      onClose={requestClose}>
       <AmountForm {...formProps} onDirtyChange={setHasDraft} />
     </Sheet>
   );

@@ -127,6 +127,21 @@ describe('training', () => {
     expect(screen.getByLabelText('Total so far')).toHaveDisplayValue('100001');
   });
 
+  it('saves an amount typed across midnight to the day that it was for', async () => {
+    const services = createTestServices('2027-01-16T04:55:00Z');
+    const {readStoredRecords} = await renderApp({records: createTrainingRecords(), services});
+    await pressButton(/^Log Push-ups/);
+    services.clock.offsetMs = 10 * 60_000;
+    await resumeApp();
+    expect(screen.getByRole('heading', {name: 'Push-ups (Friday)'})).toBeOnTheScreen();
+
+    await userEvent.type(screen.getByLabelText('Total so far'), '30', {submitEditing: true});
+
+    expect((await readStoredRecords()).list('trainingLogs')).toMatchObject([
+      {date: TODAY, amount: 30},
+    ]);
+  });
+
   it('shows training as met on a game day', async () => {
     await renderApp({
       records: [

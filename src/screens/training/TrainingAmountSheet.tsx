@@ -18,6 +18,7 @@ export function TrainingAmountSheet({progress, onClose}: TrainingAmountSheetProp
   return (
     <AmountSheet
       title={name}
+      date={progress.date}
       label={t('training.total')}
       hint={t('training.targetHint', {target: formatAmount(dailyTarget, unit)})}
       suffix={t(`training.suffixes.${unit}`)}
