@@ -30,8 +30,8 @@ interface RenderedApp {
   readStoredRecords(): Promise<RecordReader>;
 }
 
-/** After mounting, the tab navigator runs a mocked 16 ms animation and then updates 32 ms later. */
-function flushTabNavigator(): Promise<void> {
+/** On each tab change, the navigator runs a mocked 16 ms animation and updates 32 ms later. */
+export function flushTabNavigator(): Promise<void> {
   return act(async () => {
     await sleep(16);
     await sleep(32);

@@ -4,7 +4,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile} from '../../../test/factories';
 import {type FakeApi, type FakeRoutes, Refusal, refuseOtherRoutes} from '../../../test/fakeApi';
 import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
-import {renderApp, resumeApp} from '../../../test/renderApp';
+import {flushTabNavigator, renderApp, resumeApp} from '../../../test/renderApp';
 import type {Account} from '../../models/account';
 import {createUserStorage} from '../../services/storage/userStorage';
 import {openRecordStore} from '../../store/recordStore';
@@ -28,6 +28,12 @@ async function submitEmail(email: string) {
 async function submitEmailAndCode() {
   await submitEmail('jordan@example.com');
   fireEvent.changeText(await screen.findByLabelText('Sign-in code'), '123 456');
+}
+
+async function signInToToday() {
+  await submitEmailAndCode();
+  await screen.findByText('Daily Standard');
+  await flushTabNavigator();
 }
 
 function listUploadedIds(api: FakeApi) {
@@ -93,7 +99,7 @@ describe('after a 401', () => {
     const {api} = await expireSessionWithQueue();
     api.routes = createSignInRoutes(createAccount());
 
-    await submitEmailAndCode();
+    await signInToToday();
 
     await waitFor(() => expect(listUploadedIds(api)).toEqual(QUEUED_DATES));
   });
@@ -103,7 +109,7 @@ describe('after a 401', () => {
     const profile = createProfile({morningReminder: '06:15', nightReminder: '21:45'});
     api.routes = createSignInRoutes(createAccount({id: 'other-athlete', profile}));
 
-    await submitEmailAndCode();
+    await signInToToday();
     await waitFor(() =>
       expect(api.requests).toContainEqual(expect.objectContaining({route: 'GET /sync/state'})),
     );

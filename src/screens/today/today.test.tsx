@@ -4,7 +4,7 @@ import {createTestServices, type TestServices} from '../../../test/createTestSer
 import {createAccount, createDailyContent, createProfile, TODAY} from '../../../test/factories';
 import {refuseOtherRoutes} from '../../../test/fakeApi';
 import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
-import {renderApp, resumeApp} from '../../../test/renderApp';
+import {flushTabNavigator, renderApp, resumeApp} from '../../../test/renderApp';
 import {listDates} from '../../domain/calendar';
 import type {RecordWrite} from '../../services/api/records';
 
@@ -175,6 +175,7 @@ describe('reminders', () => {
     await act(async () =>
       services.push.emit({kind: 'reminder', title: '', body: '', wasOpened: true}),
     );
+    await flushTabNavigator();
 
     expect(screen.getByRole('tab', {name: 'Today'})).toBeSelected();
   });
