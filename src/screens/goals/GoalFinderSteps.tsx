@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {ChipGroup} from '../../components/ChipGroup';
 import {DateTimeField} from '../../components/DateTimeField';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {OptionCard} from '../../components/OptionCard';
 import {SectionHeading} from '../../components/SectionHeading';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {addDaysToDate} from '../../domain/calendar';
 import {goalSchema} from '../../domain/goalFields';
 import {formatGoalAmount} from '../../domain/goalProgress';
@@ -103,7 +103,7 @@ export function DeadlineStep({form}: StepProps): ReactElement {
   const goal: Goal = {...goalSchema.parse(form.values), status: 'active'};
   return (
     <>
-      <ChipGroup
+      <SegmentedControl
         label={t('goals.finder.deadlineOptions')}
         options={DEADLINES.map(deadline => ({
           value: addDaysToDate(startDate, DEADLINE_DAY_COUNTS[deadline]),

@@ -34,12 +34,14 @@ export function GoalProgress({goal, isLarge = false}: GoalProgressProps): ReactE
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <AppText tone="secondary" className="shrink">
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
           <AppText variant={isLarge ? 'display' : 'heading'}>
             {formatGoalAmount(goal.currentValue)}
-          </AppText>{' '}
-          {t('goals.ofTarget', {target: formatGoalAmount(goal.targetValue, goal.unit)})}
-        </AppText>
+          </AppText>
+          <AppText tone="secondary" className="shrink">
+            {t('goals.ofTarget', {target: formatGoalAmount(goal.targetValue, goal.unit)})}
+          </AppText>
+        </View>
         <View className="shrink flex-row flex-wrap gap-1">
           <Pill label={t(`goals.statuses.${shownStatus}`)} {...STATUS_PILLS[shownStatus]} />
           {isOverdue && <Pill label={t('goals.statuses.pastDue')} tone="error" />}

@@ -13,7 +13,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {showToast} from '../../components/showToast';
 import {type CourseFields, courseSchema} from '../../domain/courses';
-import {COURSE_TYPES, GRADES} from '../../domain/gpa';
+import {COURSE_TYPES} from '../../domain/gpa';
 import {CREDITS_RANGE} from '../../domain/limits';
 import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
 import {useCourses, useDeleteCourse, useSaveCourse} from '../../hooks/gpa/useCourses';
@@ -22,6 +22,7 @@ import {createRecordId} from '../../services/recordId';
 import {ReadOnlyBanner} from '../billing/ReadOnlyBanner';
 import {useDiscardGuard} from '../shared/useDiscardGuard';
 import {GpaFigures} from './GpaFigures';
+import {GradeField} from './GradeField';
 
 const NEW_COURSE: CourseFields = {name: '', grade: 'A', credits: 1, type: 'regular'};
 
@@ -103,14 +104,7 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
           placeholder={t('gpa.editor.namePlaceholder')}
           autoCapitalize="words"
         />
-        <Field label={t('gpa.editor.grade')}>
-          <ChipGroup
-            label={t('gpa.editor.grade')}
-            options={GRADES.map(value => ({value, label: value}))}
-            value={grade.value}
-            onChange={grade.onChange}
-          />
-        </Field>
+        <GradeField value={grade.value} onChange={grade.onChange} />
         <Field label={t('gpa.editor.type')}>
           <ChipGroup
             label={t('gpa.editor.type')}
