@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {FormTextField} from '../../components/FormTextField';
 import type {GoalFields, GoalInput} from '../../domain/goalFields';
 import {MAX_GOAL_WHY_LENGTH} from '../../domain/limits';
@@ -21,23 +20,19 @@ export function TargetFields({control}: GoalControlProps): ReactElement {
         label={t('goals.fields.title')}
         placeholder={t('goals.fields.titlePlaceholder')}
       />
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="targetValue"
-          label={t('goals.fields.target')}
-          inputMode="decimal"
-          className="flex-1"
-        />
-        <FormTextField
-          control={control}
-          name="unit"
-          label={t('goals.fields.unit')}
-          placeholder={t('goals.fields.unitPlaceholder')}
-          autoCapitalize="none"
-          className="flex-1"
-        />
-      </View>
+      <FormTextField
+        control={control}
+        name="targetValue"
+        label={t('goals.fields.target')}
+        inputMode="decimal"
+      />
+      <FormTextField
+        control={control}
+        name="unit"
+        label={t('goals.fields.unit')}
+        placeholder={t('goals.fields.unitPlaceholder')}
+        autoCapitalize="none"
+      />
     </>
   );
 }
