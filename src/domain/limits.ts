@@ -19,6 +19,7 @@ export const MAX_COURSE_NAME_LENGTH = 80;
 export const MAX_TERM_NAME_LENGTH = 60;
 export const MAX_JOURNAL_TEXT_LENGTH = 10_000;
 export const MAX_NOTE_LENGTH = 280;
+export const MAX_TEAM_NAME_LENGTH = 60;
 
 export const MAX_AWAY_DAY_COUNT = 30;
 export const MAX_COURSE_COUNT = 100;

@@ -1,3 +1,13 @@
+import {AthleteDetailScreen} from '../../screens/athleteDetail/AthleteDetailScreen';
+import {SentNotesScreen} from '../../screens/athleteDetail/SentNotesScreen';
 import {RosterScreen} from '../../screens/roster/RosterScreen';
+import {TeamScreen} from '../../screens/teams/TeamScreen';
+import {TeamsScreen} from '../../screens/teams/TeamsScreen';
 
-export const adultScreens = {Roster: RosterScreen};
+export const adultScreens = {
+  Roster: RosterScreen,
+  AthleteDetail: AthleteDetailScreen,
+  SentNotes: SentNotesScreen,
+  Teams: TeamsScreen,
+  Team: TeamScreen,
+};
