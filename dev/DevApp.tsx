@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {App} from '../src/App';
 import {type BaseServices, createDevServices, followServerClock} from './devServices';
 import {DevMenu} from './menu/DevMenu';
+import {PushNotification} from './PushNotification';
 
 interface DevAppProps {
   baseServices: BaseServices;
@@ -23,6 +24,7 @@ export function DevApp({baseServices, isMenuVisible = true}: DevAppProps): React
   return (
     <View style={{flex: 1}}>
       {launchCount > 0 && <App key={launchCount} services={services} />}
+      <PushNotification push={services.push} />
       {isMenuVisible && <DevMenu services={services} restartApp={launchApp} />}
     </View>
   );

@@ -18,6 +18,11 @@ export interface SentMail {
   sentAt: string;
 }
 
+export interface SentPush {
+  title: string;
+  body: string;
+}
+
 export async function fetchDemoLogins(client: AxiosInstance): Promise<DemoLogin[]> {
   return (await client.get<DemoLogin[]>('/dev/logins')).data;
 }
@@ -29,6 +34,11 @@ export async function signInWithoutCode(client: AxiosInstance, email: string): P
 /** Lists sent mail, newest first. */
 export async function fetchSentMail(client: AxiosInstance, email?: string): Promise<SentMail[]> {
   return (await client.get<SentMail[]>('/dev/mail', {params: {email}})).data;
+}
+
+/** Lists the pushes sent to a device token, newest first. */
+export async function fetchSentPushes(client: AxiosInstance, token: string): Promise<SentPush[]> {
+  return (await client.get<SentPush[]>('/dev/pushes', {params: {token}})).data;
 }
 
 export async function fetchClockOffset(client: AxiosInstance): Promise<number> {

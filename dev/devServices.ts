@@ -4,6 +4,7 @@ import type {Services} from '../src/services/interfaces';
 import {fetchClockOffset} from './devApi';
 import {createFakeBilling, type FakeBilling} from './fakes/fakeBilling';
 import {createFakeClock, type FakeClock} from './fakes/fakeClock';
+import {createPushRelay, type PushRelay} from './fakes/pushRelay';
 
 const CLOCK_OFFSET_KEY = 'dev/clockOffsetMs';
 
@@ -12,17 +13,20 @@ export type BaseServices = Omit<Services, 'createBillingService'>;
 
 export interface DevServices extends Services {
   clock: FakeClock;
+  push: PushRelay;
   fakeBilling: FakeBilling;
   /** An anonymous client, for the functions of devApi.ts. */
   devClient: AxiosInstance;
 }
 
 export function createDevServices(baseServices: BaseServices): DevServices {
+  const devClient = createApiClient({apiUrl: baseServices.apiUrl});
   const fakeBilling = createFakeBilling(baseServices.storage);
   return {
     ...baseServices,
     clock: createFakeClock(baseServices.clock),
-    devClient: createApiClient({apiUrl: baseServices.apiUrl}),
+    push: createPushRelay(baseServices, devClient),
+    devClient,
     fakeBilling,
     createBillingService: fakeBilling.createService,
   };

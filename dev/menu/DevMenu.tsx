@@ -8,6 +8,7 @@ import {BillingSection} from './BillingSection';
 import {ClockSection} from './ClockSection';
 import {LoginSection} from './LoginSection';
 import {MailSection} from './MailSection';
+import {PushSection} from './PushSection';
 import type {SectionProps} from './sectionProps';
 
 const queryClient = new QueryClient({defaultOptions: {queries: {retry: false, gcTime: 0}}});
@@ -45,6 +46,7 @@ export function DevMenu({services, restartApp}: SectionProps): ReactElement {
               <MailSection {...sectionProps} />
               <LoginSection {...sectionProps} />
               <ClockSection {...sectionProps} />
+              <PushSection {...sectionProps} />
               <BillingSection {...sectionProps} />
             </ScrollView>
             <Button label="Close the dev menu" onPress={() => setIsOpen(false)} />
