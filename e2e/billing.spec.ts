@@ -51,6 +51,10 @@ test('a club code activates a club entitlement', {tag: '@check-12'}, async ({ser
   await page.getByRole('textbox', {name: 'Code'}).fill(` ${code.toLowerCase()} `);
   await page.getByRole('button', {name: 'Use code'}).click();
   await expect(page.getByText('Member through Riverside Athletic Club')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('button', {name: 'Continue'}).click();
+  await expect(page.getByRole('button', {name: 'Build my routines'})).toBeVisible();
+  await expect(page.getByText('Your free trial has ended')).toBeHidden();
   expect(await fetchEntitlement(athlete.client)).toMatchObject({source: 'club', active: true});
 });
 

@@ -26,7 +26,7 @@ export function MembershipRow(): ReactElement {
 
   return (
     <ListRow
-      icon="crown"
+      icon="unlock"
       iconColor="lime"
       title={t('billing.title')}
       subtitle={data && describeStatus(data)}

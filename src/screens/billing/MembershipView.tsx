@@ -51,7 +51,7 @@ export function MembershipView({
         />
       }>
       <PaywallHero
-        icon="crown"
+        icon="unlock"
         title={t(isNew ? 'billing.member.welcome' : 'billing.member.title')}
         message={t('billing.member.message')}
       />

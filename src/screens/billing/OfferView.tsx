@@ -54,13 +54,13 @@ export function OfferView({feature, onEnterClubCode}: OfferViewProps): ReactElem
     <Button label={t('billing.club.title')} icon="ticket" onPress={onEnterClubCode} />
   );
   const statusPill = entitlement && (
-    <Pill tone="accent" label={describeEntitlement(entitlement, now)} className="justify-end" />
+    <Pill label={describeEntitlement(entitlement, now)} className="justify-end" />
   );
 
   return (
     <Screen header={<ScreenHeader leading="close">{statusPill}</ScreenHeader>} footer={footer}>
       <PaywallHero
-        icon="crown"
+        icon="unlock"
         markSize={72}
         title={t(`billing.offerTitles.${feature ?? 'general'}`)}
         message={t('billing.alwaysFree')}
@@ -77,7 +77,6 @@ export function OfferView({feature, onEnterClubCode}: OfferViewProps): ReactElem
           <Skeleton height={96} />
         </QueryPlaceholder>
       )}
-      <BenefitList />
       {purchase.isAvailable && (
         <View className="gap-1">
           <Button
@@ -95,6 +94,7 @@ export function OfferView({feature, onEnterClubCode}: OfferViewProps): ReactElem
           />
         </View>
       )}
+      <BenefitList />
       <AppText variant="caption" tone="secondary" className="text-center">
         {t('billing.terms', {dayCount: TRIAL_DAY_COUNT})}
       </AppText>

@@ -22,7 +22,7 @@ export function TrialBanner(): ReactElement | null {
       role="button"
       onPress={() => navigation.navigate('Paywall')}
       className="min-h-11 flex-row items-center gap-2 rounded-2xl bg-accent-soft px-4 py-2 active:opacity-70">
-      <Icon name="crown" size={18} color="accent" isFilled />
+      <Icon name="clock" size={18} color="accent" isFilled />
       <AppText className="flex-1">{describeEntitlement(entitlement, now)}</AppText>
       <AppText variant="label" tone="accent">
         {t('billing.seePlans')}

@@ -4,6 +4,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createEntitlement, NOW, PLANS} from '../../../test/factories';
 import {type FakeRoutes, Refusal} from '../../../test/fakeApi';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import type {Entitlement} from '../../models/billing';
 
 const DAY_MS = 86_400_000;
@@ -31,10 +32,6 @@ async function renderWithStore(entitlement = EXPIRED_TRIAL) {
   const {api} = await renderApp({services, routes: createRoutes(entitlement)});
   await screen.findByRole('button', {name: /See plans/});
   return {api, fakeBilling};
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 describe('the trial', () => {

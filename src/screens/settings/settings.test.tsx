@@ -3,6 +3,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile, NOW, TODAY} from '../../../test/factories';
 import {type FakeApi, Refusal} from '../../../test/fakeApi';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import type {RecordChange} from '../../models/records';
 import {deriveJournalKey, encryptText} from '../../services/journal/cipher';
 import {getUserNamespace} from '../../services/storage/userStorage';
@@ -10,10 +11,6 @@ import {getUserNamespace} from '../../services/storage/userStorage';
 const JOURNAL_SECRET = '01'.repeat(16);
 const PARENT = createAccount({role: 'parent', profile: null});
 const NAMESPACE = getUserNamespace(createAccount().id);
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openSettings(options: Parameters<typeof renderApp>[0] = {}) {
   const account = options.account ?? createAccount();
