@@ -2,7 +2,7 @@ import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-nati
 import {Button} from 'react-native';
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createGoal, createProfile, TODAY} from '../../../test/factories';
-import {renderApp} from '../../../test/renderApp';
+import {flushTabNavigator, renderApp} from '../../../test/renderApp';
 import {addDaysToDate} from '../../domain/calendar';
 import type {DateTimePickerProps} from '../../models/picker';
 import type {Goal, RecordChange} from '../../models/records';
@@ -45,6 +45,7 @@ async function pressButton(name: string | RegExp) {
 async function openGoals(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
   await userEvent.press(screen.getByRole('tab', {name: 'Goals'}));
+  await flushTabNavigator();
   return app;
 }
 

@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createCourse, NOW} from '../../../test/factories';
-import {renderApp} from '../../../test/renderApp';
+import {flushTabNavigator, renderApp} from '../../../test/renderApp';
 import type {RecordChange} from '../../models/records';
 
 const BIOLOGY: RecordChange = {
@@ -21,6 +21,7 @@ async function pressButton(name: string | RegExp) {
 async function openCalculator(records: RecordChange[] = []) {
   const app = await renderApp({records});
   await userEvent.press(screen.getByRole('tab', {name: 'Goals'}));
+  await flushTabNavigator();
   await pressButton(/GPA calculator/);
   return {
     ...app,
