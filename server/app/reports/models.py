@@ -23,3 +23,7 @@ class SummaryCache(Base):
     date: Mapped[dt.date]
     summary: Mapped[dict[str, Any]] = mapped_column(JSONB)
     trend: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # A `StreakCheckpoint`. It outlives the figures, so that a refresh reads only recent check-ins.
+    checkpoint_date: Mapped[dt.date]
+    checkpoint_current_streak: Mapped[int]
+    checkpoint_best_streak: Mapped[int]

@@ -7,7 +7,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Result, cast, func, select
+from sqlalchemy import Result, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.database import match_any
@@ -97,32 +97,10 @@ async def load_away_periods(
             match_any(columns.athlete_id, athlete_ids), ~columns.is_deleted
         )
     )
-    return _group_ranges(rows)
+    return group_ranges(rows)
 
 
-async def load_check_in_runs(
-    db: AsyncSession, *, athlete_ids: Sequence[UUID]
-) -> defaultdict[UUID, list[DateRange]]:
-    """Load each athlete's runs of consecutive check-ins, which are far fewer than the days."""
-    columns = CheckInRow.__table__.c
-    position = func.row_number().over(partition_by=columns.athlete_id, order_by=columns.date)
-    # Consecutive dates minus their positions all give the same date, which names the run.
-    days = (
-        select(
-            columns.athlete_id, columns.date, (columns.date - cast(position, Integer)).label("run")
-        )
-        .where(match_any(columns.athlete_id, athlete_ids), ~columns.is_deleted)
-        .subquery()
-    )
-    rows = await db.execute(
-        select(days.c.athlete_id, func.min(days.c.date), func.max(days.c.date)).group_by(
-            days.c.athlete_id, days.c.run
-        )
-    )
-    return _group_ranges(rows)
-
-
-def _group_ranges(rows: Result[*tuple[Any, ...]]) -> defaultdict[UUID, list[DateRange]]:
+def group_ranges(rows: Result[*tuple[Any, ...]]) -> defaultdict[UUID, list[DateRange]]:
     ranges = defaultdict(list)
     for athlete_id, start_date, end_date in rows:
         ranges[athlete_id].append(DateRange(start_date, end_date))

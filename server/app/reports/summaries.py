@@ -12,18 +12,21 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.accounts.models import User
 from app.database import match_any
 from app.reports.models import SummaryCache
-from app.reports.records import ReportRecords, load_check_in_runs, load_report_records
+from app.reports.records import ReportRecords, load_report_records
 from app.reports.schemas import Summary, TrendDay
+from app.reports.streaks import load_check_in_runs, load_checkpoints
 from app.scoring.calendar import ONE_DAY, DateRange, is_date_covered
 from app.scoring.score import calculate_weekly_score, summarize_day
-from app.scoring.streak import calculate_streak_from_runs
+from app.scoring.streak import StreakCheckpoint, advance_checkpoint, calculate_streak_from_runs
 
 TREND_DAY_COUNT = 14
+# A check-in that syncs later than this makes the next refresh read the whole history.
+CHECKPOINT_AGE = 14 * ONE_DAY
 
 _insert_cache = insert(SummaryCache)
 _UPSERT_CACHE = _insert_cache.on_conflict_do_update(
     index_elements=[SummaryCache.athlete_id],
-    set_={name: _insert_cache.excluded[name] for name in ("version", "date", "summary", "trend")},
+    set_={column.name: column for column in _insert_cache.excluded if column.name != "athlete_id"},
 )
 
 
@@ -40,6 +43,7 @@ class StaleAthlete:
 class Figures:
     summary: Summary
     trend: list[TrendDay]
+    checkpoint: StreakCheckpoint
 
 
 async def refresh_figures(
@@ -50,9 +54,15 @@ async def refresh_figures(
     start_dates = {athlete.id: athlete.start_date for athlete in athletes}
     period = DateRange(_get_trend_period(min(todays)).start_date, max(todays))
     records = await load_report_records(db, start_dates=start_dates, period=period)
-    runs = await load_check_in_runs(db, athlete_ids=list(start_dates))
+    checkpoints = await load_checkpoints(
+        db, latest_dates={athlete.id: athlete.today - CHECKPOINT_AGE for athlete in athletes}
+    )
+    from_date = min(checkpoint.date for checkpoint in checkpoints.values())
+    runs = await load_check_in_runs(db, athlete_ids=list(start_dates), from_date=from_date)
     figures = {
-        athlete.id: _calculate_figures(records[athlete.id], runs[athlete.id], athlete.today)
+        athlete.id: _calculate_figures(
+            records[athlete.id], runs[athlete.id], checkpoints[athlete.id], athlete.today
+        )
         for athlete in athletes
     }
     await _cache_figures(db, athletes, figures)
@@ -77,6 +87,9 @@ async def _cache_figures(
             "date": athlete.today,
             "summary": figures[athlete.id].summary,
             "trend": figures[athlete.id].trend,
+            "checkpoint_date": figures[athlete.id].checkpoint.date,
+            "checkpoint_current_streak": figures[athlete.id].checkpoint.current_streak,
+            "checkpoint_best_streak": figures[athlete.id].checkpoint.best_streak,
         }
         # One lock order for all rosters, which may share athletes.
         for athlete in sorted(athletes, key=lambda athlete: athlete.id)
@@ -101,9 +114,17 @@ def _build_trend(records: ReportRecords, today: date) -> list[TrendDay]:
     ]
 
 
-def _calculate_figures(records: ReportRecords, runs: Sequence[DateRange], today: date) -> Figures:
+def _calculate_figures(
+    records: ReportRecords, runs: Sequence[DateRange], checkpoint: StreakCheckpoint, today: date
+) -> Figures:
     trend = _build_trend(records, today)
-    streak = calculate_streak_from_runs(runs, today=today, away_periods=records.away_periods)
+    away_periods = records.away_periods
+    checkpoint = advance_checkpoint(
+        checkpoint, runs, date=today - CHECKPOINT_AGE, away_periods=away_periods
+    )
+    streak = calculate_streak_from_runs(
+        runs, today=today, away_periods=away_periods, checkpoint=checkpoint
+    )
     summary = Summary(
         today=today,
         weekly_score=calculate_weekly_score(records, today, today=today).score,
@@ -111,10 +132,10 @@ def _calculate_figures(records: ReportRecords, runs: Sequence[DateRange], today:
         best_streak=streak.best_streak,
         checked_in_today=today in records.rating_totals,
         day_status=records.statuses.get(today),
-        away_until=_find_last_away_date(records.away_periods, today),
+        away_until=_find_last_away_date(away_periods, today),
         recent_scores=[day.score for day in trend],
     )
-    return Figures(summary, trend)
+    return Figures(summary, trend, checkpoint)
 
 
 def _find_last_away_date(away_periods: Sequence[DateRange], today: date) -> date | None:

@@ -4,7 +4,13 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from app.scoring.calendar import ONE_DAY, DateRange
-from app.scoring.streak import Streak, calculate_streak, calculate_streak_from_runs
+from app.scoring.streak import (
+    EMPTY_CHECKPOINT,
+    Streak,
+    advance_checkpoint,
+    calculate_streak,
+    calculate_streak_from_runs,
+)
 
 dates = st.dates(dt.date(2027, 1, 1), dt.date(2027, 1, 20))
 date_ranges = st.builds(lambda first, second: DateRange(*sorted([first, second])), dates, dates)
@@ -28,5 +34,27 @@ def test_calculate_streak_from_runs_equals_streak_from_dates(completed_dates, to
     runs = group_into_runs(completed_dates)
 
     streak = calculate_streak_from_runs(runs, today=today, away_periods=away_periods)
+
+    assert streak == calculate_streak(completed_dates, today=today, away_periods=away_periods)
+
+
+@settings(derandomize=True, deadline=None, database=None)
+@given(
+    completed_dates=st.sets(dates),
+    stops=st.lists(dates, min_size=2, max_size=4).map(sorted),
+    away_periods=st.lists(date_ranges, max_size=2),
+)
+def test_streak_resumed_from_checkpoints_equals_streak_from_dates(
+    completed_dates, stops, away_periods
+):
+    runs = group_into_runs(completed_dates)
+    *checkpoint_dates, today = stops
+    checkpoint = EMPTY_CHECKPOINT
+    for date in checkpoint_dates:
+        checkpoint = advance_checkpoint(checkpoint, runs, date=date, away_periods=away_periods)
+
+    streak = calculate_streak_from_runs(
+        runs, today=today, away_periods=away_periods, checkpoint=checkpoint
+    )
 
     assert streak == calculate_streak(completed_dates, today=today, away_periods=away_periods)
