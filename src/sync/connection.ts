@@ -72,9 +72,10 @@ export function createConnection(options: ConnectionOptions): Connection {
       void refresh();
     } else if (topic === 'records') {
       syncTask.request(WRITE_DEBOUNCE_MS);
-    } else if (topic === 'account') {
-      accountTask.request();
     } else {
+      if (topic === 'account') {
+        accountTask.request();
+      }
       void queryClient.invalidateQueries({queryKey: [topic]});
     }
   }

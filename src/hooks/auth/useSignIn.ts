@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {requestSignInCode, verifySignInCode} from '../../services/api/auth';
+import {requestSignInCode, verifyChildSignInCode, verifySignInCode} from '../../services/api/auth';
 import {createApiClient} from '../../services/api/client';
 import {useServices} from '../session/useServices';
 import {useSessionStore} from '../session/useSessionStore';
@@ -10,6 +10,8 @@ interface SignIn {
   requestCode(email: string): Promise<void>;
   /** Starts the session, which replaces the signed-out screens. */
   verifyCode(email: string, code: string): Promise<void>;
+  /** Starts a child's session with the code that their parent made. */
+  verifyChildCode(code: string): Promise<void>;
 }
 
 export function useSignIn(): SignIn {
@@ -20,6 +22,10 @@ export function useSignIn(): SignIn {
     requestCode: email => requestSignInCode(createApiClient({apiUrl}), email),
     async verifyCode(email, code) {
       const session = await verifySignInCode(createApiClient({apiUrl}), {email, code, deviceName});
+      await sessionStore.getState().start(session);
+    },
+    async verifyChildCode(code) {
+      const session = await verifyChildSignInCode(createApiClient({apiUrl}), {code, deviceName});
       await sessionStore.getState().start(session);
     },
   };

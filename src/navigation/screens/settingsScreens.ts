@@ -1,4 +1,5 @@
 import {PaywallScreen} from '../../screens/billing/PaywallScreen';
+import {SignedInPhonesScreen} from '../../screens/families/SignedInPhonesScreen';
 import {DeleteAccountScreen} from '../../screens/settings/DeleteAccountScreen';
 import {EditProfileScreen} from '../../screens/settings/EditProfileScreen';
 import {ExportScreen} from '../../screens/settings/ExportScreen';
@@ -15,6 +16,7 @@ export const settingsScreens = {
   LevelSettings: LevelSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   TimeZone: TimeZoneScreen,
+  SignedInPhones: SignedInPhonesScreen,
   Privacy: PrivacyScreen,
   Export: ExportScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -7,6 +7,7 @@ import {showToast} from '../../components/showToast';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useConfirm} from '../../components/useConfirm';
 import {useAccount} from '../../hooks/account/useAccount';
+import {useDependentChildren} from '../../hooks/families/useFamily';
 import {useMuteAthlete} from '../../hooks/links/useMuteAthlete';
 import {useUnlinkAthlete} from '../../hooks/links/useUnlinkAthlete';
 import {useIsOnline} from '../../hooks/sync/useIsOnline';
@@ -19,6 +20,9 @@ export function LinkSettingsCard({athlete}: {athlete: RosterAthlete}): ReactElem
   const isOnline = useIsOnline();
   const isCoach = useAccount().role === 'coach';
   const name = athlete.displayName;
+  const isOnlyWayToSignIn = useDependentChildren().some(
+    child => child.athleteId === athlete.athleteId,
+  );
   const [isMuted, setIsMuted] = useMuteAthlete(athlete);
   const unlinking = useUnlinkAthlete(athlete, () => {
     navigation.dispatch(StackActions.popTo('Roster'));
@@ -26,6 +30,10 @@ export function LinkSettingsCard({athlete}: {athlete: RosterAthlete}): ReactElem
   });
 
   async function confirmUnlink(): Promise<void> {
+    if (isOnlyWayToSignIn) {
+      navigation.navigate('DependentChild', {athleteId: athlete.athleteId});
+      return;
+    }
     const isConfirmed = await confirm({
       title: t('roster.link.confirmTitle', {name}),
       message: t(isCoach ? 'roster.link.coachWarning' : 'roster.link.parentWarning'),

@@ -2,12 +2,9 @@ import type {StaticScreenProps} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {CodeInput} from '../../components/CodeInput';
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
 import {showToast} from '../../components/showToast';
-import {StepHeading} from '../../components/StepHeading';
 import {useSignIn} from '../../hooks/auth/useSignIn';
+import {CodeEntryScreen} from '../shared/CodeEntryScreen';
 import {getSignInErrorMessage} from './getSignInErrorMessage';
 
 const CODE_LENGTH = 6;
@@ -16,66 +13,41 @@ export function SignInCodeScreen({route}: StaticScreenProps<{email: string}>): R
   const {t} = useTranslation();
   const {email} = route.params;
   const {requestCode, verifyCode} = useSignIn();
-  const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [pendingRequest, setPendingRequest] = useState<'verify' | 'resend' | null>(null);
+  const [isResending, setIsResending] = useState(false);
+  const [resendCount, setResendCount] = useState(0);
 
-  async function sendRequest(name: 'verify' | 'resend', send: () => Promise<void>): Promise<void> {
-    setPendingRequest(name);
-    setErrorMessage(undefined);
+  async function resendCode(): Promise<void> {
+    setIsResending(true);
     try {
-      await send();
-    } catch (error) {
-      setErrorMessage(getSignInErrorMessage(error));
-    }
-    setPendingRequest(null);
-  }
-
-  function submitCode(completeCode: string): void {
-    void sendRequest('verify', () => verifyCode(email, completeCode));
-  }
-
-  function resendCode(): void {
-    void sendRequest('resend', async () => {
       await requestCode(email);
-      setCode('');
+      setResendCount(resendCount + 1);
       showToast({message: t('auth.code.resent'), tone: 'success'});
-    });
+    } catch (error) {
+      showToast({message: getSignInErrorMessage(error), tone: 'error'});
+    }
+    setIsResending(false);
   }
 
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('auth.code.submit')}
-          isDisabled={code.length < CODE_LENGTH}
-          isLoading={pendingRequest === 'verify'}
-          onPress={() => submitCode(code)}
-        />
-      }>
-      <StepHeading title={t('auth.code.title')} message={t('auth.code.message', {email})} />
-      <CodeInput
-        label={t('auth.code.label')}
-        isLabelHidden
-        hint={t('auth.code.hint')}
-        error={errorMessage}
-        length={CODE_LENGTH}
-        value={code}
-        autoFocus
-        onChange={newCode => {
-          setCode(newCode);
-          setErrorMessage(undefined);
-        }}
-        onComplete={submitCode}
-      />
+    <CodeEntryScreen
+      // A new code clears what was typed.
+      key={resendCount}
+      title={t('auth.code.title')}
+      message={t('auth.code.message', {email})}
+      label={t('auth.code.label')}
+      hint={t('auth.code.hint')}
+      submitLabel={t('auth.code.submit')}
+      length={CODE_LENGTH}
+      mode="numeric"
+      errorMessages={{invalid_code: t('auth.errors.invalidCode')}}
+      onSubmit={code => verifyCode(email, code)}>
       <Button
         variant="text"
         icon="refresh"
         label={t('auth.code.resend')}
-        isLoading={pendingRequest === 'resend'}
+        isLoading={isResending}
         onPress={resendCode}
       />
-    </Screen>
+    </CodeEntryScreen>
   );
 }

@@ -56,6 +56,12 @@ export function WelcomeScreen(): ReactElement {
             isLoading={formState.isSubmitting}
             onPress={submitEmail}
           />
+          <Button
+            variant="text"
+            isCompact
+            label={t('families.signIn.entry')}
+            onPress={() => navigation.navigate('ChildSignIn')}
+          />
         </>
       }>
       {hasSessionExpired && (

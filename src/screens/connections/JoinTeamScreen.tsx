@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -7,31 +7,28 @@ import {Avatar} from '../../components/Avatar';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {CodeInput} from '../../components/CodeInput';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {showToast} from '../../components/showToast';
-import {StepHeading} from '../../components/StepHeading';
 import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
 import {useIsOnline} from '../../hooks/sync/useIsOnline';
 import {usePreviewTeam, useRequestToJoin} from '../../hooks/teams/useMemberships';
 import type {Membership, TeamPreview} from '../../models/teams';
+import type {ApiErrorCode} from '../../services/api/client';
+import {CodeEntryScreen} from '../shared/CodeEntryScreen';
 import {OfflineBanner} from '../shared/OfflineBanner';
 import {SharedDataSummary} from './SharedDataSummary';
 
 const CODE_LENGTH = 8;
 
-function useJoinErrorMessage(error: Error | null): string | undefined {
+function useJoinErrorMessages(): Partial<Record<ApiErrorCode, string>> {
   const {t} = useTranslation();
-  if (!error) {
-    return undefined;
-  }
-  return getErrorMessage(error, {
+  return {
     invalid_team_code: t('connections.join.invalidCode'),
     parent_required: t('connections.join.parentRequired'),
     pro_cannot_link: t('connections.pro.message'),
     limit_reached: t('connections.join.limitReached'),
-  });
+  };
 }
 
 interface TeamConfirmationProps {
@@ -45,7 +42,7 @@ function TeamConfirmation({team, code, onBack}: TeamConfirmationProps): ReactEle
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const request = useRequestToJoin();
-  const errorMessage = useJoinErrorMessage(request.error);
+  const errorMessages = useJoinErrorMessages();
   const names = {team: team.teamName, coach: team.coachName};
 
   function handleRequested({requestId}: Membership): void {
@@ -59,7 +56,9 @@ function TeamConfirmation({team, code, onBack}: TeamConfirmationProps): ReactEle
       header={<ScreenHeader title={t('connections.join.title')} onBack={onBack} />}
       footer={
         <>
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          {request.error && (
+            <Banner tone="error" message={getErrorMessage(request.error, errorMessages)} />
+          )}
           <Button
             label={t('connections.join.submit')}
             isLoading={request.isPending}
@@ -90,41 +89,22 @@ function TeamConfirmation({team, code, onBack}: TeamConfirmationProps): ReactEle
 
 export function JoinTeamScreen(): ReactElement {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
-  const [code, setCode] = useState('');
   const preview = usePreviewTeam();
-  const errorMessage = useJoinErrorMessage(preview.error);
-
+  const errorMessages = useJoinErrorMessages();
   if (preview.isSuccess) {
     return <TeamConfirmation team={preview.data} code={preview.variables} onBack={preview.reset} />;
   }
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          label={t('connections.join.find')}
-          isLoading={preview.isPending}
-          isDisabled={!isOnline || code.length < CODE_LENGTH}
-          onPress={() => preview.mutate(code)}
-        />
-      }>
+    <CodeEntryScreen
+      title={t('connections.join.title')}
+      message={t('connections.join.message')}
+      label={t('connections.join.codeLabel')}
+      submitLabel={t('connections.join.find')}
+      length={CODE_LENGTH}
+      mode="alphanumeric"
+      errorMessages={errorMessages}
+      onSubmit={preview.mutateAsync}>
       <OfflineBanner />
-      <StepHeading title={t('connections.join.title')} message={t('connections.join.message')} />
-      <CodeInput
-        label={t('connections.join.codeLabel')}
-        isLabelHidden
-        mode="alphanumeric"
-        length={CODE_LENGTH}
-        autoFocus
-        value={code}
-        error={errorMessage}
-        onChange={newCode => {
-          preview.reset();
-          setCode(newCode);
-        }}
-        onComplete={preview.mutate}
-      />
-    </Screen>
+    </CodeEntryScreen>
   );
 }

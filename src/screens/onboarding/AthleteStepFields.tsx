@@ -16,10 +16,17 @@ import {NotificationPreview} from './PermissionStep';
 interface AthleteStepFieldsProps {
   step: StepName;
   form: UseFormReturn<AthleteFormValues, unknown, AthleteDetails>;
+  /** A parent fills in the form. Pro is then left out at any age, because it allows no link. */
+  isForChild?: boolean;
   onSubmit: () => void;
 }
 
-export function AthleteStepFields({step, form, onSubmit}: AthleteStepFieldsProps): ReactElement {
+export function AthleteStepFields({
+  step,
+  form,
+  isForChild = false,
+  onSubmit,
+}: AthleteStepFieldsProps): ReactElement {
   const {t} = useTranslation();
   const values = form.watch();
   const {needsBirthday, isUnder13} = getAgeStatus(values, useToday());
@@ -43,18 +50,22 @@ export function AthleteStepFields({step, form, onSubmit}: AthleteStepFieldsProps
 
   switch (step) {
     case 'name':
-      return <NameField {...bindField('displayName')} onSubmit={onSubmit} />;
+      return (
+        <NameField {...bindField('displayName')} isForChild={isForChild} onSubmit={onSubmit} />
+      );
     case 'birthYear':
       return (
         <>
           <BirthYearField {...bindField('birthYear')} autoFocus onSubmitEditing={onSubmit} />
-          {needsBirthday && <BirthdayField {...bindField('hasHadBirthday')} />}
+          {needsBirthday && (
+            <BirthdayField {...bindField('hasHadBirthday')} isForChild={isForChild} />
+          )}
         </>
       );
     case 'sport':
       return <SportField {...bindField('sport')} />;
     case 'level':
-      return <LevelField {...bindField('level')} isUnder13={isUnder13} />;
+      return <LevelField {...bindField('level')} isUnder13={isUnder13 || isForChild} />;
     case 'reminders':
       return (
         <Card>

@@ -7,12 +7,19 @@ import {TextField} from '../../components/TextField';
 interface NameFieldProps {
   value: string;
   error?: string;
+  isForChild?: boolean;
   onChange: (name: string) => void;
   onSubmit: () => void;
 }
 
 /** A name input under the avatar that the name will get. */
-export function NameField({value, error, onChange, onSubmit}: NameFieldProps): ReactElement {
+export function NameField({
+  value,
+  error,
+  isForChild,
+  onChange,
+  onSubmit,
+}: NameFieldProps): ReactElement {
   const {t} = useTranslation();
   return (
     <View className="gap-4">
@@ -20,9 +27,9 @@ export function NameField({value, error, onChange, onSubmit}: NameFieldProps): R
         <Avatar name={value.trim()} size={72} />
       </View>
       <TextField
-        label={t('onboarding.name.label')}
+        label={t(isForChild ? 'families.add.nameLabel' : 'onboarding.name.label')}
         autoFocus
-        autoComplete="name"
+        autoComplete={isForChild ? 'off' : 'name'}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

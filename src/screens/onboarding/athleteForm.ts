@@ -31,14 +31,15 @@ export const DEFAULT_VALUES: AthleteFormValues = {
 };
 
 /** Each step, with the fields that must be valid to leave it. */
-export const STEPS = [
+export const PROFILE_STEPS = [
   {name: 'name', fields: ['displayName']},
   {name: 'birthYear', fields: ['birthYear', 'hasHadBirthday']},
   {name: 'sport', fields: ['sport']},
   {name: 'level', fields: ['level']},
   {name: 'reminders', fields: []},
-  {name: 'permission', fields: []},
 ] as const;
+
+export const STEPS = [...PROFILE_STEPS, {name: 'permission', fields: []}] as const;
 
 export type StepName = (typeof STEPS)[number]['name'];
 
@@ -62,12 +63,13 @@ export function getAgeStatus(values: AthleteFormValues, today: LocalDate): AgeSt
 export function createAthleteSchema(
   {needsBirthday, isUnder13}: AgeStatus,
   today: LocalDate,
+  birthYearSchema = createBirthYearSchema(today),
 ): z.ZodType<AthleteDetails, AthleteFormValues> {
   const levelSchema = z.enum(listAvailableLevels(isUnder13), t('onboarding.level.required'));
   return z
     .object({
       displayName: displayNameSchema,
-      birthYear: createBirthYearSchema(today),
+      birthYear: birthYearSchema,
       hasHadBirthday: z
         .boolean()
         .nullable()

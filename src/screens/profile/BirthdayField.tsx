@@ -8,18 +8,28 @@ interface BirthdayFieldProps {
   value: boolean | null;
   onChange: (hasHadBirthday: boolean) => void;
   error?: string;
+  /** Words the question for a parent. */
+  isForChild?: boolean;
 }
 
 /** For the year of the 13th birthday, in which the birth year leaves the age open. */
-export function BirthdayField({value, onChange, error}: BirthdayFieldProps): ReactElement {
+export function BirthdayField({
+  value,
+  onChange,
+  error,
+  isForChild,
+}: BirthdayFieldProps): ReactElement {
   const {t} = useTranslation();
-  const label = t('onboarding.birthday.label');
+  const label = t(isForChild ? 'families.add.birthday' : 'onboarding.birthday.label');
   return (
     <Field label={label} error={error}>
       <SegmentedControl
         label={label}
         options={[
-          {value: 'true', label: t('onboarding.birthday.passed')},
+          {
+            value: 'true',
+            label: t(isForChild ? 'families.add.birthdayPassed' : 'onboarding.birthday.passed'),
+          },
           {value: 'false', label: t('onboarding.birthday.upcoming')},
         ]}
         value={String(value)}

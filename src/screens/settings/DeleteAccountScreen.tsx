@@ -12,6 +12,7 @@ import {useConfirm} from '../../components/useConfirm';
 import {useAccount} from '../../hooks/account/useAccount';
 import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
 import {useDeleteAccount} from '../../hooks/settings/useDeleteAccount';
+import {DependentChildren} from '../families/DependentChildren';
 import {OfflineBanner} from '../shared/OfflineBanner';
 
 const ATHLETE_CONSEQUENCES = [
@@ -68,6 +69,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('settings.deletion.title')} />} footer={footer}>
       <OfflineBanner />
+      <DependentChildren />
       <AppText variant="lead">{t('settings.deletion.message')}</AppText>
       <Card spacing="rows">
         {(isAthlete ? ATHLETE_CONSEQUENCES : ADULT_CONSEQUENCES).map(({name, icon, color}) => (
