@@ -9,8 +9,8 @@ import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/Pill';
 import {ScoreRing} from '../../components/ScoreRing';
 import {DAYS_PER_WEEK, toDisplayDate} from '../../domain/calendar';
-import {formatScore} from '../../domain/score';
 import {getScoresByDate} from '../../domain/roster';
+import {formatScore} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
 import type {RosterAthlete} from '../../models/reports';
 import {
