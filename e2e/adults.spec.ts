@@ -24,6 +24,15 @@ async function enterInviteCode(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', {name: 'Invite code'}).fill(code);
 }
 
+/** Reloads first, so that the registration cannot complete before the wait starts. */
+async function waitForDeviceRegistration(page: Page): Promise<void> {
+  await expect(getButton(page, 'Settings')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse(response => response.url().endsWith('/device') && response.ok()),
+    page.reload(),
+  ]);
+}
+
 test('an invite code links a parent once', {tag: '@check-4'}, async ({server, openApp}) => {
   const athletePage = await openApp(await createAthlete(server));
   const parentPage = await openApp(await createAdult(server));
@@ -47,7 +56,7 @@ test('a missed day alerts the parent at 10:00', {tag: '@check-5'}, async ({serve
   await linkAdult(athlete, parent);
   await setServerClock(server.client, '2027-01-16T09:30:00-05:00');
   const page = await openApp(parent);
-  await page.waitForResponse(response => response.url().endsWith('/device') && response.ok());
+  await waitForDeviceRegistration(page);
   await runAlertJob(server.client);
   await getButton(page, /^Jordan R\. No check-in yet today/).click();
 
@@ -57,6 +66,18 @@ test('a missed day alerts the parent at 10:00', {tag: '@check-5'}, async ({serve
   await expect(page.getByRole('alert')).toContainText('No check-in yesterday');
   await getButton(page, 'Push: No check-in from Jordan R').click();
   await expect(getButton(page, /^Jordan R\. No check-in yesterday/)).toBeVisible();
+});
+
+test('the dev menu triggers an alert’s push', async ({server, openApp}) => {
+  const parent = await createAdult(server);
+  await linkAdult(await createAthlete(server), parent);
+  const page = await openApp(parent, {isMenuVisible: true});
+  await waitForDeviceRegistration(page);
+
+  await getButton(page, 'Open the dev menu').click();
+  await getButton(page, 'Trigger an alert').click();
+
+  await expect(getButton(page, 'Push: No check-in from Jordan R')).toBeVisible();
 });
 
 test('a note is unread until it is opened', {tag: '@check-6'}, async ({server, openApp}) => {

@@ -9,14 +9,11 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createEntitlement, NOW} from '../../../test/factories';
 import {type FakeRequest, type FakeRoutes, Refusal} from '../../../test/fakeApi';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {flushDeferredUpdates, pressButton} from '../../../test/userActions';
 
 const COACH = createAdultAccount('coach');
 const ATHLETE = createRosterAthlete();
 const DETAIL_ROUTE = `GET /athletes/${ATHLETE.athleteId}`;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openDetail(routes: FakeRoutes = {}, services = createTestServices()) {
   const app = await renderApp({
@@ -26,6 +23,7 @@ async function openDetail(routes: FakeRoutes = {}, services = createTestServices
   });
   await pressButton(/^Jordan R/);
   await screen.findByText('Last 14 days');
+  await flushDeferredUpdates();
   return app;
 }
 

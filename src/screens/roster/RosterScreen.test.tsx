@@ -9,6 +9,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {NOW} from '../../../test/factories';
 import {type FakeRoutes, Refusal} from '../../../test/fakeApi';
 import {renderApp} from '../../../test/renderApp';
+import {flushDeferredUpdates, pressButton} from '../../../test/userActions';
 import type {RosterAthlete} from '../../models/reports';
 import type {Team} from '../../models/teams';
 
@@ -21,18 +22,16 @@ const REQUEST = {
   requestedAt: NOW,
 } as const;
 
-function renderRoster(
+async function renderRoster(
   role: 'parent' | 'coach',
   athletes: RosterAthlete[],
   {teams = [] as Team[], routes = {} as FakeRoutes, services = createTestServices()} = {},
 ) {
   const account = createAdultAccount(role);
   const allRoutes = {...createAdultRoutes(account, athletes, teams), ...routes};
-  return renderApp({account, services, routes: allRoutes});
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const app = await renderApp({account, services, routes: allRoutes});
+  await flushDeferredUpdates();
+  return app;
 }
 
 async function enterInviteCode(code: string) {
