@@ -64,6 +64,7 @@ describe('a coach’s roster', () => {
     await renderRoster('coach', [createRosterAthlete({displayName: 'Zoë'}), createRosterAthlete()]);
 
     fireEvent.changeText(await screen.findByLabelText('Search athletes'), 'zoe');
+    await flushDeferredUpdates();
 
     expect(screen.getByText('Zoë')).toBeOnTheScreen();
     expect(screen.queryByText('Jordan R')).toBeNull();
@@ -86,6 +87,7 @@ describe('a coach’s roster', () => {
     });
 
     fireEvent.press(await screen.findByRole('radio', {name: 'Varsity'}));
+    await flushDeferredUpdates();
     await pressButton('Export scores');
 
     await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
