@@ -18,10 +18,12 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    func,
     literal,
     make_url,
+    select,
 )
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 
 from app.settings import DatabaseSettings
@@ -63,6 +65,10 @@ def map_user_id(**column_options: Any) -> MappedColumn[UUID]:
 def match_any(column: SQLColumnExpression[UUID], ids: Sequence[UUID]) -> ColumnElement[bool]:
     """Like `in_`, but with one array parameter, so that the SQL is the same for any length."""
     return column == any_(literal(ids, ARRAY(Uuid)))
+
+
+async def count_rows(db: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    return (await db.execute(select(func.count()).where(*conditions))).scalar_one()
 
 
 def parse_database_url(database_url: str) -> URL:

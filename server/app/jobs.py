@@ -3,10 +3,10 @@ from datetime import UTC
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from app.alerts.jobs import send_alerts, store_alerts
-from app.auth.jobs import delete_expired_rows
 from app.context import AppContext
 from app.families.jobs import lift_age_restrictions
 from app.links.jobs import send_notice_mails
+from app.retention import delete_expired_rows
 
 
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:

@@ -20,7 +20,7 @@ class SmtpMailer:
 
     async def send_mail(self, mail: Mail) -> None:
         try:
-            await asyncio.to_thread(self._deliver, self._build_message(mail))
+            await asyncio.to_thread(self._send_message, self._build_message(mail))
         except OSError as error:
             # The class name only: an SMTP reply can quote the recipient.
             raise DeliveryError(type(error).__name__) from error
@@ -39,16 +39,16 @@ class SmtpMailer:
         message.set_content(mail.text, cte="quoted-printable")
         return message
 
-    def _deliver(self, message: EmailMessage) -> None:
+    def _send_message(self, message: EmailMessage) -> None:
         settings = self._settings
-        with self._connect() as smtp:
+        with self._open_connection() as smtp:
             if settings.smtp_security == "starttls":
                 smtp.starttls(context=self._ssl_context)
             if settings.smtp_username:
                 smtp.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             smtp.send_message(message)
 
-    def _connect(self) -> smtplib.SMTP:
+    def _open_connection(self) -> smtplib.SMTP:
         host, port = self._settings.smtp_host, self._settings.smtp_port
         if self._settings.smtp_security == "tls":
             return smtplib.SMTP_SSL(

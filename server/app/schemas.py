@@ -14,6 +14,7 @@ from pydantic import (
     EmailStr,
     PlainSerializer,
     WithJsonSchema,
+    validate_email,
 )
 from pydantic.alias_generators import to_camel
 from pydantic_core import CoreSchema, core_schema
@@ -73,6 +74,14 @@ def _check_year(value: date) -> date:
     return value
 
 
+def _normalize_email(email: str) -> str:
+    # The email package decodes an RFC 2047 encoded word in a header into another address.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    # Validated again, because lowercasing can lengthen an address past its limit.
+    return validate_email(email.lower())[1]
+
+
 def _format_instant(instant: datetime) -> str:
     # The format of JavaScript's toISOString(), so that a phone reads back what it wrote.
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
@@ -86,5 +95,5 @@ Instant = Annotated[
     PlainSerializer(_format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(_normalize_email)]
 TypedCode = Annotated[str, TextLimit(1, 64), AfterValidator(normalize_code)]

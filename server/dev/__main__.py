@@ -50,7 +50,7 @@ async def load_data(settings: Settings, services: Services, *, demo: bool) -> No
 @click.option("--database", help="Default: the one in DATABASE_URL, or fivefold_dev.")
 @click.option("--reset", is_flag=True, help="Drop the database first.")
 @click.option("--demo/--no-demo", default=True, help="Seed the demo accounts.")
-def serve(host: str, port: int, database: str | None, reset: bool, demo: bool) -> None:
+def run_server(host: str, port: int, database: str | None, reset: bool, demo: bool) -> None:
     """Run the API with fake services, demo accounts and the /dev routes."""
     if not CONTENT_PATH.exists():
         raise click.ClickException("The content is not built. Run `npm run build:content`.")
@@ -62,4 +62,4 @@ def serve(host: str, port: int, database: str | None, reset: bool, demo: bool) -
 
 
 if __name__ == "__main__":
-    serve()
+    run_server()

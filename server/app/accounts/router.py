@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from app.accounts import service
+from app.accounts import deletion, service
 from app.accounts.schemas import (
     Account,
     AccountUpdate,
@@ -29,7 +29,7 @@ async def update_account(body: AccountUpdate, db: Db, caller: CurrentUser, now: 
 @router.delete("", status_code=204)
 async def delete_account(db: Db, caller: CurrentUser, now: Now) -> None:
     """Refusal: `child_depends_on_parent`."""
-    await service.delete_account(db, user_id=caller.user_id, deleted_by=caller.user_id, now=now)
+    await deletion.delete_account(db, user_id=caller.user_id, deleted_by=caller.user_id, now=now)
 
 
 @router.post("/athlete")

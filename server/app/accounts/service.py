@@ -1,11 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.accounts.age import check_birth_year, is_under_13
+from app.accounts.age import check_birth_year, is_under_13, may_be_minor
 from app.accounts.models import Athlete, Level, Role, User
 from app.accounts.schemas import (
     Account,
@@ -15,13 +14,13 @@ from app.accounts.schemas import (
     JournalKeyUpdate,
 )
 from app.alerts.schedule import get_next_alert_time
-from app.auth.models import SignInCode
 from app.entitlements.service import start_trial
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
 from app.families.consent import update_upload_pause
-from app.links import service as links
-from app.links.access import lock_athlete
+from app.links.access import has_linked_parent
+from app.links.removal import disconnect_athlete
+from app.links.service import list_linked_user_ids
 from app.records.models.sync import SyncCounter
 from app.scoring.calendar import get_local_date
 
@@ -110,7 +109,7 @@ async def update_account(
     _copy_fields(update, user, {"display_name", "alert_emails_enabled"})
 
     await publish(db, Topic.ACCOUNT, [user_id])
-    linked_user_ids = await links.list_linked_user_ids(db, user_id=user_id)
+    linked_user_ids = await list_linked_user_ids(db, user_id=user_id)
     for topic in (Topic.LINKS, Topic.REPORTS):
         await publish(db, topic, linked_user_ids)
 
@@ -120,11 +119,12 @@ async def _update_profile(
 ) -> None:
     # An unchanged year stays valid after the athlete has passed the age limit.
     if update.birth_year is not None and update.birth_year != athlete.birth_year:
-        if athlete.is_under_13 and update.birth_year < athlete.birth_year:
-            raise ApiError(ErrorCode.BIRTH_YEAR_LOCKED)
-        has_had_birthday = update.has_had_birthday and not athlete.is_under_13
-        await set_age(
-            db, athlete, birth_year=update.birth_year, has_had_birthday=has_had_birthday, now=now
+        await _change_own_birth_year(
+            db,
+            athlete,
+            birth_year=update.birth_year,
+            has_had_birthday=update.has_had_birthday,
+            now=now,
         )
     _copy_fields(update, athlete, PROFILE_FIELDS)
 
@@ -132,7 +132,27 @@ async def _update_profile(
         athlete.alerts_due_at = get_next_alert_time(now, update.timezone)
     _check_level(user, athlete)
     if update.level == Level.PRO:
-        await links.disconnect_athlete(db, athlete=athlete, removed_by=user.id, now=now)
+        await disconnect_athlete(db, athlete=athlete, removed_by=user.id, now=now)
+
+
+async def _change_own_birth_year(
+    db: AsyncSession,
+    athlete: Athlete,
+    *,
+    birth_year: int,
+    has_had_birthday: bool | None,
+    now: datetime,
+) -> None:
+    """Refuse a year that would end the under-13 rules, or a linked parent's rights over a minor."""
+    if athlete.is_under_13 and birth_year < athlete.birth_year:
+        raise ApiError(ErrorCode.BIRTH_YEAR_LOCKED)
+    was_minor = may_be_minor(athlete, now)
+    has_had_birthday = has_had_birthday and not athlete.is_under_13
+    await set_age(db, athlete, birth_year=birth_year, has_had_birthday=has_had_birthday, now=now)
+    becomes_adult = was_minor and not may_be_minor(athlete, now)
+    if becomes_adult and await has_linked_parent(db, athlete_id=athlete.user_id):
+        message = "Your birth year cannot change to an adult's while a parent is linked."
+        raise ApiError(ErrorCode.BIRTH_YEAR_LOCKED, message)
 
 
 async def set_age(
@@ -171,17 +191,3 @@ async def replace_journal_key(db: AsyncSession, *, user_id: UUID, update: Journa
         raise ApiError(ErrorCode.JOURNAL_KEY_CONFLICT)
     athlete.journal_key_id = update.key_id
     await publish(db, Topic.ACCOUNT, [user_id])
-
-
-async def delete_account(
-    db: AsyncSession, *, user_id: UUID, deleted_by: UUID, now: datetime
-) -> None:
-    """Delete the user. Foreign keys cascade to every row that references them."""
-    if await db.get(Athlete, user_id):
-        _, athlete = await lock_athlete(db, user_id)
-        await links.disconnect_athlete(db, athlete=athlete, removed_by=deleted_by, now=now)
-    else:
-        await links.disconnect_adult(db, adult_id=user_id, now=now)
-    email = await db.scalar(delete(User).where(User.id == user_id).returning(User.email))
-    await db.execute(delete(SignInCode).where(SignInCode.email == email))
-    await publish(db, Topic.SESSIONS, [user_id])

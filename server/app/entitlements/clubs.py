@@ -5,11 +5,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import User
 from app.codes import generate_code, hash_code, normalize_code
+from app.database import count_rows
 from app.entitlements.models import Club, ClubCode, EntitlementSource, Grant
 from app.entitlements.service import (
     end_grants,
@@ -90,8 +91,8 @@ async def redeem_club_code(
             raise ApiError(ErrorCode.INVALID_CLUB_CODE, "Your club has ended this membership.")
         return
 
-    result = await db.execute(select(func.count()).where(is_seat, match_active_grants(now)))
-    if club_code.seat_limit is not None and result.scalar_one() >= club_code.seat_limit:
+    seat_count = await count_rows(db, is_seat, match_active_grants(now))
+    if club_code.seat_limit is not None and seat_count >= club_code.seat_limit:
         raise ApiError(ErrorCode.CLUB_FULL)
     db.add(
         Grant(

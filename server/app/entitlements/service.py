@@ -5,11 +5,11 @@ from sqlalchemy import ColumnElement, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.database import match_any
 from app.entitlements.models import Club, ClubCode, EntitlementSource, Grant
 from app.entitlements.schemas import Entitlement, Plan, PlanList
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
+from app.links.access import list_adult_ids
 from app.links.models import Link
 from app.services import VerifiedPurchase
 from app.settings import Settings
@@ -124,9 +124,7 @@ def match_active_grants(now: datetime) -> ColumnElement[bool]:
 
 
 async def publish_entitlement_change(db: AsyncSession, *, athlete_ids: list[UUID]) -> None:
-    adult_ids = await db.scalars(
-        select(Link.adult_id).where(match_any(Link.athlete_id, athlete_ids))
-    )
+    adult_ids = await list_adult_ids(db, athlete_ids=athlete_ids)
     await publish(db, Topic.ENTITLEMENT, [*athlete_ids, *adult_ids])
 
 

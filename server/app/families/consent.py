@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.accounts.models import Athlete, User
 from app.events.service import Topic, publish
 from app.families.models import Consent, ConsentMethod
+from app.links.access import list_adult_ids
 from app.links.models import Link
 
 # Raise this when the consent screen changes what it says is stored or who sees it.
@@ -45,5 +46,4 @@ async def update_upload_pause(db: AsyncSession, *, athlete: Athlete) -> None:
     )
     if changed_id:
         await publish(db, Topic.ACCOUNT, [athlete.user_id])
-        adult_ids = await db.scalars(select(Link.adult_id).where(Link.athlete_id == changed_id))
-        await publish(db, Topic.REPORTS, adult_ids)
+        await publish(db, Topic.REPORTS, await list_adult_ids(db, athlete_ids=[changed_id]))

@@ -17,6 +17,8 @@ from app.families.consent import record_consent
 from app.families.models import ChildSignInCode, ConsentMethod
 from app.families.schemas import ChildEmailConfirmation, NewChild
 from app.families.service import Child, get_other_link
+from app.links.access import lock_adult
+from app.links.invites import delete_invites
 from app.links.service import create_link, publish_link_change
 from app.rate_limits.service import RateLimit, count_attempt
 from app.scoring.calendar import get_local_date
@@ -30,6 +32,7 @@ async def create_child(
     """Registers no journal key: the child's own phone makes it."""
     current_year = get_local_date(now, details.timezone).year
     check_birth_year(details.birth_year, current_year=current_year, max_age=ADULT_AGE)
+    await lock_adult(db, parent_id)
     await count_attempt(db, CHILDREN_PER_PARENT, key=parent_id, now=now)
 
     user = User(email=None, created_at=now)
@@ -53,10 +56,11 @@ async def create_child(
     return Child(user, athlete, link)
 
 
-async def hand_over(db: AsyncSession, *, child: Child, link_id: UUID) -> None:
-    """Make another linked parent the guardian. The former guardian stays linked."""
+async def transfer_guardianship(db: AsyncSession, *, child: Child, link_id: UUID) -> None:
+    """Make another linked parent the guardian. The former one stays linked, without their codes."""
     new_link = await get_other_link(db, child=child, link_id=link_id, role=Role.PARENT)
     await db.execute(delete(ChildSignInCode).where(ChildSignInCode.link_id == child.link.id))
+    await delete_invites(db, athlete_id=child.user.id)
     child.link.is_guardian = False
     new_link.is_guardian = True
     await publish_link_change(db, athlete_id=child.user.id)

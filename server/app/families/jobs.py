@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from sqlalchemy import select, update
 
 from app.accounts.age import CONSENT_AGE
@@ -7,15 +5,15 @@ from app.accounts.models import Athlete, User
 from app.context import AppContext
 from app.database import match_any
 from app.events.service import Topic, publish
+from app.links.access import list_adult_ids
+from app.scoring.calendar import LAST_TIME_ZONE, get_local_date
 
 BATCH_SIZE = 1000
-# The last time zone starts the new year this long after UTC.
-MAX_UTC_LAG = timedelta(hours=12)
 
 
 async def lift_age_restrictions(context: AppContext) -> None:
     """End the under-13 rules for athletes whose year of the 13th birthday is over."""
-    current_year = (context.services.clock.get_now() - MAX_UTC_LAG).year
+    current_year = get_local_date(context.services.clock.get_now(), LAST_TIME_ZONE).year
     select_batch = (
         select(User.id)
         .join(Athlete, Athlete.user_id == User.id)
@@ -35,3 +33,6 @@ async def lift_age_restrictions(context: AppContext) -> None:
                 update(User).where(match_any(User.id, ids)).values(uploads_paused=False)
             )
             await publish(db, Topic.ACCOUNT, ids)
+            adult_ids = await list_adult_ids(db, athlete_ids=ids)
+            for topic in (Topic.LINKS, Topic.REPORTS):
+                await publish(db, topic, adult_ids)

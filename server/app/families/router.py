@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
-from app.accounts.service import delete_account
+from app.accounts.deletion import delete_account
 from app.auth import service as auth
 from app.auth import sessions
 from app.auth.dependencies import CurrentParent
@@ -132,7 +132,7 @@ async def create_child_invite(db: Db, child: ManagedChild, now: Now) -> InviteCo
 
 @router.post("/children/{athleteId}/hand-over")
 async def hand_child_over(body: HandOverRequest, db: Db, child: ManagedChild, now: Now) -> Family:
-    await guardians.hand_over(db, child=child, link_id=body.link_id)
+    await guardians.transfer_guardianship(db, child=child, link_id=body.link_id)
     return await service.describe_family(db, child=child, now=now)
 
 

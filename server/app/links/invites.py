@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.accounts.models import Athlete, Level, Role, User
+from app.accounts.models import Athlete, Level, Role
 from app.codes import generate_code
 from app.errors import ApiError, ErrorCode, FailedAttemptError
 from app.events.service import Topic, publish
@@ -75,6 +75,10 @@ async def cancel_invite(db: AsyncSession, *, invite_id: UUID, athlete_id: UUID) 
     await publish(db, Topic.LINKS, [athlete_id])
 
 
+async def delete_invites(db: AsyncSession, *, athlete_id: UUID) -> None:
+    await db.execute(delete(Invite).where(Invite.athlete_id == athlete_id))
+
+
 async def find_open_invite(
     db: AsyncSession, *, code: str, adult_id: UUID, client_address: str, now: datetime
 ) -> Invite:
@@ -90,8 +94,7 @@ async def find_open_invite(
 
 
 async def preview_invite(db: AsyncSession, *, invite: Invite, adult_role: Role) -> InvitePreview:
-    user = await db.get_one(User, invite.athlete_id)
-    athlete = await db.get_one(Athlete, invite.athlete_id)
+    user, athlete = await access.lock_athlete(db, invite.athlete_id)
     if refusal := await service.find_link_refusal(db, athlete=athlete, adult_role=adult_role):
         raise ApiError(refusal)
     return InvitePreview(
@@ -111,6 +114,7 @@ async def redeem_invite(
     now: datetime,
 ) -> Link:
     """Use up `invite` and link the adult. A refusal rolls back, so the code stays unused."""
+    await access.lock_adult(db, adult_id)
     _, athlete = await access.lock_athlete(db, invite.athlete_id)
     claimed_id = await db.scalar(
         update(Invite)

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.auth.dependencies import CurrentAdult, CurrentAthlete, CurrentUser
 from app.dependencies import ClientAddress, Db, Now
-from app.links import invites, notices, service
+from app.links import invites, notices, removal, service
 from app.links.schemas import (
     InviteCode,
     InviteList,
@@ -89,7 +89,7 @@ async def remove_link(link_id: LinkId, db: Db, caller: CurrentUser, now: Now) ->
 
     Refusal: `child_depends_on_parent`.
     """
-    await service.remove_link(db, link_id=link_id, user_id=caller.user_id, now=now)
+    await removal.remove_link(db, link_id=link_id, user_id=caller.user_id, now=now)
 
 
 @router.get("/notices")

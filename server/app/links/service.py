@@ -1,22 +1,20 @@
-"""Making and removing links. Every change happens under `lock_athlete`."""
+"""Listing and making links. Every change happens under `lock_athlete`."""
 
 from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, delete, or_, select, tuple_, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from app.accounts.age import may_be_minor
 from app.accounts.models import Athlete, Level, Role, User
+from app.database import count_rows
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
-from app.families.consent import update_upload_pause
 from app.links import access
-from app.links.models import Invite, Link, Notice, NoticeKind
+from app.links.models import Link, Notice, NoticeKind
 from app.links.schemas import LinkDetails
-from app.teams.models import JoinRequest, Team
 
 MAX_ADULTS_PER_ATHLETE = 30
 MAX_ATHLETES_PER_ADULT = 1000
@@ -86,13 +84,16 @@ async def create_link(
 
     link = Link(athlete_id=athlete_id, adult_id=adult_id, adult_role=adult_role, created_at=now)
     db.add(link)
+    # The notices of an earlier link between the two are now out of date.
+    pairs = [(athlete_id, adult_id), (adult_id, athlete_id)]
+    await db.execute(delete(Notice).where(tuple_(Notice.user_id, Notice.other_user_id).in_(pairs)))
     db.add(
         Notice(
             user_id=athlete_id, kind=NoticeKind.LINK_ADDED, other_user_id=adult_id, created_at=now
         )
     )
     await db.flush()
-    await _ensure_guardian(db, athlete_id)
+    await ensure_guardian(db, athlete_id)
     await publish_link_change(db, athlete_id=athlete_id, changed_adult_ids=[adult_id])
     return link
 
@@ -102,11 +103,11 @@ async def _check_link_limits(db: AsyncSession, *, athlete_id: UUID, adult_id: UU
         (Link.athlete_id == athlete_id, MAX_ADULTS_PER_ATHLETE, "An athlete can link {} adults."),
         (Link.adult_id == adult_id, MAX_ATHLETES_PER_ADULT, "An adult can link {} athletes."),
     ):
-        if (await db.execute(select(func.count()).where(condition))).scalar_one() >= limit:
+        if await count_rows(db, condition) >= limit:
             raise ApiError(ErrorCode.LIMIT_REACHED, message.format(f"at most {limit}"))
 
 
-async def _ensure_guardian(db: AsyncSession, athlete_id: UUID) -> None:
+async def ensure_guardian(db: AsyncSession, athlete_id: UUID) -> None:
     """An athlete without an email address signs in through a parent: by default, the first."""
     link = await db.scalar(
         select(Link)
@@ -133,86 +134,6 @@ async def set_muted(db: AsyncSession, *, link_id: UUID, adult_id: UUID, is_muted
     return link
 
 
-async def remove_link(db: AsyncSession, *, link_id: UUID, user_id: UUID, now: datetime) -> None:
-    """Either side can remove a link. So can the parent of an under-13, if it is a coach's."""
-    athlete_id = await db.scalar(select(Link.athlete_id).where(Link.id == link_id))
-    if athlete_id is None:
-        raise ApiError(ErrorCode.NOT_FOUND)
-    user, athlete = await access.lock_athlete(db, athlete_id)
-    link = await db.get(Link, link_id)
-    if link is None:
-        raise ApiError(ErrorCode.NOT_FOUND)
-
-    if user_id == link.adult_id and access.is_only_sign_in(link, user):
-        raise ApiError(ErrorCode.CHILD_DEPENDS_ON_PARENT)
-    if user_id not in (link.adult_id, athlete_id):
-        own_link = await access.require_link(db, athlete_id=athlete_id, adult_id=user_id)
-        is_parent_of_child = own_link.adult_role == Role.PARENT and athlete.is_under_13
-        if not is_parent_of_child or link.adult_role != Role.COACH:
-            raise ApiError(ErrorCode.FORBIDDEN)
-    await delete_links(db, athlete=athlete, links=[link], removed_by=user_id, now=now)
-
-
-async def delete_links(
-    db: AsyncSession, *, athlete: Athlete, links: Sequence[Link], removed_by: UUID, now: datetime
-) -> None:
-    """End `links`, which all belong to the locked `athlete`, and tell everyone concerned."""
-    athlete_id = athlete.user_id
-    adult_ids = [link.adult_id for link in links]
-    await db.execute(delete(Link).where(Link.id.in_(link.id for link in links)))
-    await db.execute(
-        delete(Notice).where(Notice.user_id == athlete_id, Notice.other_user_id.in_(adult_ids))
-    )
-    # A pending request would let a removed coach link again without the athlete.
-    team_ids = select(Team.id).where(Team.coach_id.in_(set(adult_ids) - {removed_by}))
-    await db.execute(
-        delete(JoinRequest).where(
-            JoinRequest.athlete_id == athlete_id, JoinRequest.team_id.in_(team_ids)
-        )
-    )
-    if may_be_minor(athlete, now):
-        db.add_all(
-            Notice(
-                user_id=link.adult_id,
-                kind=NoticeKind.LINK_REMOVED,
-                other_user_id=athlete_id,
-                is_mail_pending=True,
-                created_at=now,
-            )
-            for link in links
-            if link.adult_role == Role.PARENT and link.adult_id != removed_by
-        )
-    await _ensure_guardian(db, athlete_id)
-    await update_upload_pause(db, athlete=athlete)
-    await publish_link_change(db, athlete_id=athlete_id, changed_adult_ids=adult_ids)
-
-
-async def disconnect_athlete(
-    db: AsyncSession, *, athlete: Athlete, removed_by: UUID, now: datetime
-) -> None:
-    """Remove every link, open invite and join request of the locked `athlete`."""
-    athlete_id = athlete.user_id
-    await db.execute(delete(Invite).where(Invite.athlete_id == athlete_id))
-    coach_ids = await db.scalars(
-        delete(JoinRequest)
-        .where(JoinRequest.athlete_id == athlete_id)
-        .returning(select(Team.coach_id).where(Team.id == JoinRequest.team_id).scalar_subquery())
-    )
-    await publish(db, Topic.TEAMS, coach_ids)
-    links = (await db.scalars(select(Link).where(Link.athlete_id == athlete_id))).all()
-    await delete_links(db, athlete=athlete, links=links, removed_by=removed_by, now=now)
-
-
-async def disconnect_adult(db: AsyncSession, *, adult_id: UUID, now: datetime) -> None:
-    """Remove every link of an adult, or refuse if a child signs in only through them."""
-    links = await db.scalars(
-        select(Link).where(Link.adult_id == adult_id).order_by(Link.athlete_id)
-    )
-    for link in links.all():
-        await remove_link(db, link_id=link.id, user_id=adult_id, now=now)
-        await publish(db, Topic.NOTES, [link.athlete_id])
-
-
 async def list_linked_user_ids(db: AsyncSession, *, user_id: UUID) -> list[UUID]:
     """List an athlete's adults, or an adult's athletes."""
     adult_ids = select(Link.adult_id).where(Link.athlete_id == user_id)
@@ -220,17 +141,11 @@ async def list_linked_user_ids(db: AsyncSession, *, user_id: UUID) -> list[UUID]
     return list(await db.scalars(adult_ids.union_all(athlete_ids)))
 
 
-async def list_parent_ids(db: AsyncSession, *, athlete_ids: Sequence[UUID]) -> list[UUID]:
-    is_parent = Link.adult_role == Role.PARENT
-    statement = select(Link.adult_id).where(Link.athlete_id.in_(athlete_ids), is_parent)
-    return list(await db.scalars(statement))
-
-
 async def publish_link_change(
     db: AsyncSession, *, athlete_id: UUID, changed_adult_ids: Sequence[UUID] = ()
 ) -> None:
     """Tell the athlete, their parents and the adults whose links were made or removed."""
-    parent_ids = await list_parent_ids(db, athlete_ids=[athlete_id])
+    parent_ids = await access.list_adult_ids(db, athlete_ids=[athlete_id], role=Role.PARENT)
     await publish(db, Topic.LINKS, [athlete_id, *parent_ids, *changed_adult_ids])
     if changed_adult_ids:
         await publish(db, Topic.TEAMS, [athlete_id, *changed_adult_ids])

@@ -8,11 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.age import may_be_minor
 from app.accounts.models import Athlete, Role, User
+from app.database import count_rows
 from app.entitlements.service import require_entitlement
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
 from app.links import access
-from app.links.service import list_parent_ids
 from app.notes.models import Note, NoteBlock
 from app.notes.schemas import NoteDetails, NotePage, ReceivedNotePage, SendNoteRequest
 from app.rate_limits.service import RateLimit, count_attempt
@@ -24,8 +24,8 @@ SENDS_PER_ADULT = RateLimit("note_sends_per_adult", 500, timedelta(hours=1))
 async def send_note(
     db: AsyncSession, *, adult_id: UUID, request: SendNoteRequest, now: datetime
 ) -> NoteDetails:
+    _, athlete = await access.lock_athlete(db, request.athlete_id)
     link = await access.require_link(db, athlete_id=request.athlete_id, adult_id=adult_id)
-    athlete = await db.get_one(Athlete, request.athlete_id)
     if await find_blocked_athlete_ids(db, coach_id=adult_id, athletes=[athlete], now=now):
         raise ApiError(ErrorCode.NOTES_STOPPED)
     await store_notes(
@@ -48,7 +48,7 @@ async def store_notes(
     body: str,
     now: datetime,
 ) -> None:
-    """Send `body` to each of one or more linked athletes, skipping the notes already stored."""
+    """Send `body` to each of one or more locked athletes, skipping the notes already stored."""
     await require_entitlement(db, user_id=adult_id, now=now)
     await count_attempt(db, SENDS_PER_ADULT, key=adult_id, now=now)
     rows = [
@@ -104,8 +104,7 @@ async def list_received_notes(
     is_own = Note.athlete_id == athlete_id
     is_unread = is_own & Note.read_at.is_(None)
     page = await _load_page(db, is_unread if is_unread_only else is_own, cursor)
-    unread_count = (await db.execute(select(func.count()).where(is_unread))).scalar_one()
-    return ReceivedNotePage(**dict(page), unread_count=unread_count)
+    return ReceivedNotePage(**dict(page), unread_count=await count_rows(db, is_unread))
 
 
 async def list_notes_for_adult(
@@ -158,5 +157,5 @@ def _describe_note(note: Note, sender: User) -> NoteDetails:
 async def _publish_notes(db: AsyncSession, notes: Sequence[Note]) -> None:
     user_ids = {user_id for note in notes for user_id in (note.athlete_id, note.from_adult_id)}
     minor_ids = [note.athlete_id for note in notes if note.is_visible_to_parents]
-    user_ids.update(await list_parent_ids(db, athlete_ids=minor_ids))
+    user_ids.update(await access.list_adult_ids(db, athlete_ids=minor_ids, role=Role.PARENT))
     await publish(db, Topic.NOTES, user_ids)

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from zoneinfo import ZoneInfo
 
 ONE_DAY = dt.timedelta(days=1)
+# UTC-12, the last time zone to reach each date.
+LAST_TIME_ZONE = "Etc/GMT+12"
 
 
 @dataclass(frozen=True)

@@ -3,10 +3,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, null, or_, select
+from sqlalchemy import delete, null, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.accounts.models import Role, User
+from app.database import count_rows
 from app.errors import ApiError, ErrorCode, FailedAttemptError
 from app.events.service import Topic, publish
 from app.links import access
@@ -60,8 +61,7 @@ async def request_to_join(
         if membership.team_id == team.id:
             return membership
 
-    request_count = await db.execute(select(func.count()).where(JoinRequest.team_id == team.id))
-    if request_count.scalar_one() >= MAX_REQUESTS_PER_TEAM:
+    if await count_rows(db, JoinRequest.team_id == team.id) >= MAX_REQUESTS_PER_TEAM:
         message = "This team has too many requests waiting. Ask your coach to review them."
         raise ApiError(ErrorCode.LIMIT_REACHED, message)
     request = JoinRequest(team_id=team.id, athlete_id=athlete_id, created_at=now)

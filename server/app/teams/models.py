@@ -19,7 +19,7 @@ class Team(Base):
 
 
 class TeamMember(Base):
-    """Hangs on the link between athlete and coach, so unlinking leaves all that coach's teams."""
+    """References the athlete's link to the coach, so unlinking ends all their memberships."""
 
     __tablename__ = "team_members"
 

@@ -6,7 +6,7 @@ from app.auth.dependencies import CurrentAthlete, CurrentCoach, CurrentUser
 from app.dependencies import ClientAddress, Db, Now
 from app.notes.schemas import NoteContent
 from app.paths import AthleteId, RequestId, TeamId
-from app.teams import joining, members, service
+from app.teams import joining, members, notes, service
 from app.teams.models import Team
 from app.teams.schemas import (
     ApprovalRequest,
@@ -26,7 +26,7 @@ router = APIRouter(tags=["teams"])
 
 
 async def get_own_team(team_id: TeamId, db: Db, caller: CurrentCoach) -> Team:
-    return await service.get_own_team(db, team_id=team_id, coach_id=caller.user_id)
+    return await service.lock_own_team(db, team_id=team_id, coach_id=caller.user_id)
 
 
 OwnTeam = Annotated[Team, Depends(get_own_team)]
@@ -65,7 +65,7 @@ async def approve_join_requests(
 @router.post("/teams/{teamId}/notes")
 async def send_team_note(body: NoteContent, db: Db, team: OwnTeam, now: Now) -> TeamNoteResult:
     """Each member gets a note of their own. Refusals: as for a single note."""
-    return await service.send_team_note(db, team=team, note=body, now=now)
+    return await notes.send_team_note(db, team=team, note=body, now=now)
 
 
 @router.post("/teams/{teamId}/close")

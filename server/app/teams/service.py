@@ -2,28 +2,27 @@
 
 from collections import defaultdict
 from datetime import datetime
-from uuid import UUID, uuid5
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.accounts.models import Athlete, Role, User
+from app.accounts.models import Athlete, User
 from app.codes import generate_code
+from app.database import count_rows
 from app.errors import ApiError, ErrorCode
 from app.events.service import Topic, publish
+from app.links.access import lock_adult, lock_athletes
 from app.links.models import Link
-from app.notes import service as notes
-from app.notes.schemas import NoteContent
 from app.teams.models import JoinRequest, Team, TeamMember
-from app.teams.schemas import PendingAthlete, TeamDetails, TeamNoteResult
+from app.teams.schemas import PendingAthlete, TeamDetails
 
 # Longer than an invite code, because it stays valid all season.
 JOIN_CODE_LENGTH = 8
 MAX_TEAMS_PER_COACH = 50
 
 
-async def get_own_team(db: AsyncSession, *, team_id: UUID, coach_id: UUID) -> Team:
-    """Return the team, locked until the transaction ends."""
+async def lock_own_team(db: AsyncSession, *, team_id: UUID, coach_id: UUID) -> Team:
     team = await db.scalar(
         select(Team)
         .where(Team.id == team_id, Team.coach_id == coach_id)
@@ -81,8 +80,8 @@ async def _describe_teams(db: AsyncSession, condition: ColumnElement[bool]) -> l
 
 
 async def create_team(db: AsyncSession, *, coach_id: UUID, name: str, now: datetime) -> Team:
-    team_count = await db.execute(select(func.count()).where(Team.coach_id == coach_id))
-    if team_count.scalar_one() >= MAX_TEAMS_PER_COACH:
+    await lock_adult(db, coach_id)
+    if await count_rows(db, Team.coach_id == coach_id) >= MAX_TEAMS_PER_COACH:
         message = f"A coach can have at most {MAX_TEAMS_PER_COACH} teams. Close a season first."
         raise ApiError(ErrorCode.LIMIT_REACHED, message)
     join_code = generate_code(JOIN_CODE_LENGTH)
@@ -105,37 +104,16 @@ async def rotate_join_code(db: AsyncSession, *, team: Team) -> None:
 
 
 async def list_member_ids(db: AsyncSession, *, team_id: UUID) -> list[UUID]:
-    """List the members' athlete ids in ascending order, which is the order to lock them in."""
     athlete_ids = await db.scalars(
         select(Link.athlete_id)
         .join(TeamMember, TeamMember.link_id == Link.id)
         .where(TeamMember.team_id == team_id)
-        .order_by(Link.athlete_id)
     )
     return list(athlete_ids)
 
 
-async def send_team_note(
-    db: AsyncSession, *, team: Team, note: NoteContent, now: datetime
-) -> TeamNoteResult:
-    member_ids = await list_member_ids(db, team_id=team.id)
-    members = (await db.scalars(select(Athlete).where(Athlete.user_id.in_(member_ids)))).all()
-    blocked_ids = await notes.find_blocked_athlete_ids(
-        db, coach_id=team.coach_id, athletes=members, now=now
-    )
-    # Each copy's id derives from the request's, so a retry sends nothing twice.
-    recipients = {
-        uuid5(note.id, str(athlete.user_id)): athlete
-        for athlete in members
-        if athlete.user_id not in blocked_ids
-    }
-    if recipients:
-        await notes.store_notes(
-            db,
-            adult_id=team.coach_id,
-            adult_role=Role.COACH,
-            athletes_by_note_id=recipients,
-            body=note.body,
-            now=now,
-        )
-    return TeamNoteResult(sent_count=len(recipients), stopped_count=len(blocked_ids))
+async def lock_members(db: AsyncSession, *, team: Team) -> list[Athlete]:
+    """Lock the members of the locked `team`, and return those who have not left meanwhile."""
+    athletes = await lock_athletes(db, await list_member_ids(db, team_id=team.id))
+    member_ids = set(await list_member_ids(db, team_id=team.id))
+    return [athlete for athlete in athletes if athlete.user_id in member_ids]

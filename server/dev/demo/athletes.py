@@ -58,7 +58,7 @@ async def add_rookie_athlete(seeder: Seeder) -> DemoAthlete:
     )
 
 
-async def seed(seeder: Seeder) -> None:
+async def seed_scenario(seeder: Seeder) -> None:
     varsity = await add_varsity_athlete(seeder)
     await seeder.add_subscription(varsity)
     await seeder.add_records(

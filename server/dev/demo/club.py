@@ -8,7 +8,7 @@ CLUB_CODE = "RIVER-SIDE"
 LOGINS: list[DemoLogin] = []
 
 
-async def seed(seeder: Seeder) -> None:
+async def seed_scenario(seeder: Seeder) -> None:
     if await clubs.find_club(seeder.db, name=CLUB_NAME):
         return
     club = await clubs.create_club(seeder.db, name=CLUB_NAME)

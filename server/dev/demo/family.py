@@ -19,6 +19,7 @@ PARENT_LOGIN = DemoLogin(
 )
 LOGINS = [PARENT_LOGIN]
 
+CHILD_NAME = "Nina Torres"
 CHILD_HISTORY_DAYS = 18
 CHILD_HABITS = Habits(
     morning_routine=["Feed the dog"],
@@ -30,8 +31,8 @@ CHILD_HABITS = Habits(
 )
 
 
-async def seed(seeder: Seeder) -> None:
-    is_first_run = not await seeder.has_user(PARENT_LOGIN)
+async def seed_scenario(seeder: Seeder) -> None:
+    is_first_run = not await seeder.has_onboarded(PARENT_LOGIN)
     parent_id = await seeder.add_adult(PARENT_LOGIN)
     if is_first_run:
         varsity = await athletes.add_varsity_athlete(seeder)
@@ -43,8 +44,9 @@ async def seed(seeder: Seeder) -> None:
         await seeder.acknowledge_links(adult_id=parent_id)
 
     for child in await list_managed_children(seeder.db, parent_id=parent_id):
-        athlete = await seeder.load_athlete(child.user.id)
-        await seeder.add_records(athlete, generate_history(athlete, CHILD_HABITS))
+        if child.user.display_name == CHILD_NAME:
+            athlete = await seeder.load_athlete(child.user.id)
+            await seeder.add_records(athlete, generate_history(athlete, CHILD_HABITS))
 
 
 async def _add_notes(
@@ -60,7 +62,7 @@ async def _add_notes(
 
 async def _add_child(seeder: Seeder, parent_id: UUID, timezone: str) -> None:
     details = NewChild(
-        display_name="Nina Torres",
+        display_name=CHILD_NAME,
         birth_year=seeder.now.year - 8,
         sport="Gymnastics",
         level=Level.ROOKIE,

@@ -10,10 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tzlocal import get_localzone_name
 
 from app.accounts import service as accounts
-from app.accounts.models import Athlete, Level, Role, User
+from app.accounts.models import Level, Role, User
 from app.accounts.schemas import AthleteDetails
 from app.entitlements.service import record_purchase
 from app.links import invites
+from app.links.access import lock_athlete
 from app.links.models import Invite, Notice
 from app.notes import service as notes
 from app.notes.schemas import SendNoteRequest
@@ -21,6 +22,7 @@ from app.records.registry import RECORD_SPECS
 from app.records.schemas.sync import RecordWrite
 from app.records.upload import store_records
 from app.schemas import Schema
+from app.scoring.calendar import get_local_date
 from app.services import VerifiedPurchase
 from app.settings import Settings
 
@@ -93,10 +95,9 @@ class Seeder:
         return await self.load_athlete(user_id)
 
     async def load_athlete(self, user_id: UUID) -> DemoAthlete:
-        user = await self.db.get_one(User, user_id)
-        profile = await self.db.get_one(Athlete, user_id)
+        user, profile = await lock_athlete(self.db, user_id)
+        today = get_local_date(self.now, profile.timezone)
         timezone = ZoneInfo(profile.timezone)
-        today = self.now.astimezone(timezone).date()
         return DemoAthlete(user_id, user.display_name, profile.start_date, today, timezone)
 
     async def add_subscription(self, athlete: DemoAthlete) -> None:
@@ -149,8 +150,8 @@ class Seeder:
                 self.db, note_id=request.id, athlete_id=athlete.id, now=read_at
             )
 
-    async def has_user(self, login: DemoLogin) -> bool:
-        return await self.db.scalar(select(User.id).where(User.email == login.email)) is not None
+    async def has_onboarded(self, login: DemoLogin) -> bool:
+        return await self.db.scalar(select(User.role).where(User.email == login.email)) is not None
 
     async def _add_user(self, login: DemoLogin, created_at: datetime) -> tuple[UUID, bool]:
         """Return the user's id, and whether they have yet to onboard."""

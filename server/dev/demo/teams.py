@@ -38,8 +38,8 @@ MISSED_DAY_COUNTS = {4: 1, 11: 3, 22: 1, 33: 2}
 AWAY_INDEX = 17
 
 
-async def seed(seeder: Seeder) -> None:
-    is_first_run = not await seeder.has_user(COACH_LOGIN)
+async def seed_scenario(seeder: Seeder) -> None:
+    is_first_run = not await seeder.has_onboarded(COACH_LOGIN)
     coach_id = await seeder.add_adult(COACH_LOGIN)
     players = [await _add_player(seeder, index, name) for index, name in enumerate(MEMBER_NAMES)]
     if is_first_run:

@@ -3,10 +3,10 @@ import re
 import pytest
 from sqlalchemy import func, select
 
-from app.auth.jobs import delete_expired_rows
 from app.auth.models import SignInCode
 from app.auth.service import SENDS_PER_ADDRESS, SENDS_PER_EMAIL
 from app.rate_limits.models import RateLimitCounter
+from app.retention import delete_expired_rows
 from tests.support import get_error, run_concurrently
 
 EMAIL = "maya@example.com"
@@ -173,3 +173,8 @@ def test_cleanup_job_deletes_only_expired_rows(client, context, clock, db, reque
 
     assert list(db.scalars(select(SignInCode.email))) == [EMAIL]
     assert db.scalar(select(func.count()).select_from(RateLimitCounter)) == 2
+
+
+@pytest.mark.parametrize("local_part", ["=?utf-8?q?leo?=", "=?utf-8?q?a=0D=0Ab?=", "İ" * 100])
+def test_address_that_mail_would_not_reach_is_refused(post_request, local_part):
+    assert get_error(post_request(f"{local_part}@example.com")) == (422, "validation_failed")

@@ -11,8 +11,8 @@ from dev.demo.family import PARENT_LOGIN
 from dev.demo.teams import COACH_LOGIN, MISSED_DAY_COUNTS
 from dev.fakes import OffsetClock, create_fake_services
 from dev.main import create_dev_app
-from tests.factories import SignedInUser
-from tests.link_factories import link_athlete
+from tests.factories import SignedInUser, build_athlete_onboarding
+from tests.link_factories import add_child, link_athlete
 from tests.support import NOW
 
 
@@ -22,7 +22,7 @@ def dev_client(settings, db):
         yield client
 
 
-def seed(dev_client):
+def seed_demo(dev_client):
     dev_client.portal.call(seed_demo_data, dev_client.app.state.context)
 
 
@@ -32,7 +32,7 @@ def sign_in(dev_client, email=VARSITY_LOGIN.email):
 
 
 def test_every_demo_login_signs_in_with_its_role(dev_client):
-    seed(dev_client)
+    seed_demo(dev_client)
 
     logins = dev_client.get("/dev/logins").json()
 
@@ -41,7 +41,7 @@ def test_every_demo_login_signs_in_with_its_role(dev_client):
 
 
 def test_varsity_demo_has_every_record_type_but_the_journal(dev_client):
-    seed(dev_client)
+    seed_demo(dev_client)
 
     versions = sign_in(dev_client).get("/sync/state").json()["versions"]
 
@@ -49,17 +49,17 @@ def test_varsity_demo_has_every_record_type_but_the_journal(dev_client):
 
 
 def test_seeding_again_changes_no_record(dev_client):
-    seed(dev_client)
+    seed_demo(dev_client)
     athlete = sign_in(dev_client)
     versions = athlete.get("/sync/state").json()["versions"]
 
-    seed(dev_client)
+    seed_demo(dev_client)
 
     assert athlete.get("/sync/state").json()["versions"] == versions
 
 
 def test_demo_billing_expires_purchases_and_redeems(dev_client):
-    seed(dev_client)
+    seed_demo(dev_client)
     athlete = sign_in(dev_client)
 
     expired = athlete.post("/dev/billing/expire").json()
@@ -98,7 +98,7 @@ def test_missing_database_server_names_the_fix_in_one_line(monkeypatch, tmp_path
 def test_demo_adults_have_their_athletes_and_alerts(dev_client):
     # Noon in this computer's time zone, which the demo athletes take.
     dev_client.put("/dev/clock", json={"now": datetime(2027, 1, 13, 12).astimezone().isoformat()})
-    seed(dev_client)
+    seed_demo(dev_client)
 
     rosters = [
         sign_in(dev_client, login.email).get("/athletes").json()
@@ -120,3 +120,31 @@ def test_alert_job_runs_again_after_the_clock_moves_back(dev_client, athlete, pa
         dev_client.post("/dev/jobs/alerts")
 
     assert len(dev_client.get("/dev/pushes").json()) == 2
+
+
+def test_seeding_on_a_later_day_extends_only_the_demo_histories(dev_client):
+    seed_demo(dev_client)
+    parent = sign_in(dev_client, PARENT_LOGIN.email)
+    add_child(parent, displayName="Own child")
+    later = datetime.now().astimezone() + timedelta(days=40)
+    dev_client.put("/dev/clock", json={"now": later.isoformat()})
+
+    seed_demo(dev_client)
+
+    roster = parent.get("/athletes").json()["athletes"]
+    is_active = {item["displayName"]: any(item["summary"]["recentScores"]) for item in roster}
+    assert is_active == {
+        "Maya Torres": True,
+        "Leo Torres": True,
+        "Nina Torres": True,
+        "Own child": False,
+    }
+
+
+def test_scenario_that_a_developer_ruled_out_is_skipped(dev_client):
+    body = build_athlete_onboarding(level="pro")
+    sign_in(dev_client).post("/account/athlete", json=body)
+
+    seed_demo(dev_client)
+
+    assert {login["role"] for login in dev_client.get("/dev/logins").json()} == {"athlete"}

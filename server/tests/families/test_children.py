@@ -227,3 +227,24 @@ def test_add_email_takes_over_an_address_that_never_onboarded(users, child, add_
     users.sign_in(CHILD_EMAIL)
 
     assert add_email(child).json()["account"]["email"] == CHILD_EMAIL
+
+
+@pytest.mark.parametrize("is_handed_over", [False, True])
+def test_removed_guardian_cannot_link_with_their_own_invite(users, parent, child, is_handed_over):
+    code = parent.post(f"/children/{child.id}/invites").json()["code"]
+    if is_handed_over:
+        hand_over(parent, child, users.create_parent())
+    child.delete(f"/links/{list_links(parent)[0]['id']}")
+
+    response = parent.post("/links", json={"code": code, "consent": True})
+
+    assert get_error(response) == (409, "invite_unavailable")
+
+
+def test_sign_in_code_ends_with_the_guardians_control(client, parent, add_email):
+    teenager = add_child(parent, birthYear=2011)
+    code = create_child_code(parent, teenager.id)
+
+    add_email(teenager)
+
+    assert get_error(verify_code(client, code)) == (401, "invalid_code")

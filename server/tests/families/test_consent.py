@@ -196,3 +196,26 @@ def test_parent_does_not_see_an_adult_athletes_coaches(users, parent, coach):
     link_athlete(athlete, coach)
 
     assert get_family(parent, athlete)["adults"] == []
+
+
+def test_minor_with_a_parent_cannot_become_an_adult(athlete, parent_link):
+    response = athlete.patch("/account", json={"birthYear": ADULT_BIRTH_YEAR})
+
+    assert get_error(response) == (403, "birth_year_locked")
+
+
+def test_minor_with_a_parent_corrects_the_year_to_another_minors(athlete, parent_link):
+    assert athlete.patch("/account", json={"birthYear": 2009}).status_code == 200
+
+
+def test_teenager_without_a_parent_corrects_the_year_to_an_adults(athlete, coach_link):
+    assert athlete.patch("/account", json={"birthYear": ADULT_BIRTH_YEAR}).status_code == 200
+
+
+def test_end_of_the_under_13_rules_reaches_the_parent(
+    child, parent, clock, run_job, collect_topics
+):
+    link_athlete(child, parent)
+    clock.set_now(datetime(2031, 1, 2, tzinfo=UTC))
+
+    assert collect_topics(parent, lambda: run_job(lift_age_restrictions)) == {"links", "reports"}

@@ -103,3 +103,29 @@ def test_unlinking_refreshes_the_adults_roster_and_coverage(
     topics = collect_topics(parent, lambda: athlete.delete(f"/links/{parent_link['id']}"))
 
     assert topics >= {"links", "reports", "entitlement"}
+
+
+def test_athlete_is_told_of_an_adult_who_linked_and_left(athlete, coach, coach_link):
+    coach.delete(f"/links/{coach_link['id']}")
+
+    assert list_notices(athlete) == [("link_added", "Coach Lee")]
+
+
+def test_removing_an_adult_clears_the_athletes_notice(athlete, coach_link):
+    athlete.delete(f"/links/{coach_link['id']}")
+
+    assert list_notices(athlete) == []
+
+
+def test_deleting_an_adult_leaves_no_nameless_notice(athlete, coach, coach_link):
+    coach.delete("/account")
+
+    assert list_notices(athlete) == []
+
+
+def test_linking_again_clears_the_parents_removal_notice(athlete, parent, parent_link):
+    athlete.delete(f"/links/{parent_link['id']}")
+
+    link_athlete(athlete, parent)
+
+    assert list_notices(parent) == []
