@@ -1,5 +1,6 @@
 import axios, {AxiosError, type AxiosResponse, type InternalAxiosRequestConfig} from 'axios';
 import type {Schemas} from '../src/models/api';
+import {createEntitlement} from './factories';
 
 export interface FakeRequest {
   /** The method and path, such as `GET /account`. */
@@ -53,6 +54,11 @@ export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
   };
   return api;
 }
+
+/** The routes of a user without an entitlement, whose gated features are read-only. */
+export const READ_ONLY_ROUTES: FakeRoutes = {
+  'GET /entitlements': () => createEntitlement({active: false, expiresAt: null}),
+};
 
 /** Keeps the app online: a request without a route would otherwise count as a lost connection. */
 export function refuseOtherRoutes(routes: FakeRoutes): FakeRoutes {

@@ -12,6 +12,12 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', {name}));
 }
 
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
 export async function openTab(name: string): Promise<void> {
   await userEvent.press(screen.getByRole('tab', {name}));
   await flushDeferredUpdates();

@@ -4,6 +4,7 @@ import {parseISO} from 'date-fns/parseISO';
 import {type ComponentType, createContext, type ReactElement, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable} from 'react-native';
+import {formatDate} from '../domain/dateFormats';
 import type {DateTimePickerProps} from '../models/picker';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
@@ -20,7 +21,7 @@ interface DateTimeFieldProps
 
 export function formatPickerValue(mode: DateTimePickerProps['mode'], value: string): string {
   return mode === 'date'
-    ? format(parseISO(value), 'EEE, MMM d, yyyy')
+    ? formatDate(value, 'shortWithWeekdayAndYear')
     : format(parseISO(`2000-01-01T${value}`), 'h:mm a');
 }
 

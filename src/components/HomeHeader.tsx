@@ -1,7 +1,6 @@
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {formatDate} from '../domain/dateFormats';
 import type {LocalDate} from '../models/calendar';
 import {useScaledWidth} from '../theme/useScaledWidth';
 import {AppText} from './AppText';
@@ -18,7 +17,7 @@ interface HomeHeaderProps {
 }
 
 export function HomeHeader({title, date, eyebrow, trailing}: HomeHeaderProps): ReactElement {
-  const topLine = date ? format(parseISO(date), 'EEEE, MMMM d') : eyebrow;
+  const topLine = date ? formatDate(date, 'longWithWeekday') : eyebrow;
   const isStacked = useScaledWidth() < MIN_INLINE_WIDTH;
   return (
     <View className={isStacked ? 'flex-col-reverse' : 'flex-row items-center gap-2'}>

@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {formatScore} from '../domain/score';
 import type {ColorName} from '../theme/colors';
 import {AppText} from './AppText';
 import {SegmentedRing} from './SegmentedRing';
@@ -27,7 +28,9 @@ export function ScoreRing({
     <SegmentedRing
       segments={[{weight: 1, progress: (score ?? 0) / 100, color}]}
       {...{label, size, strokeWidth}}>
-      {children ?? <AppText variant={size >= 72 ? 'subtitle' : 'label'}>{score ?? '–'}</AppText>}
+      {children ?? (
+        <AppText variant={size >= 72 ? 'subtitle' : 'label'}>{formatScore(score)}</AppText>
+      )}
     </SegmentedRing>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {clampValue, roundToMillionths} from '../domain/decimal';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -30,9 +31,7 @@ export function Stepper({
   const {t} = useTranslation();
 
   function changeBy(delta: number): void {
-    // Rounding removes floating-point residue from fractional steps.
-    const nextValue = Number((value + delta).toFixed(6));
-    onChange(Math.min(maximum, Math.max(minimum, nextValue)));
+    onChange(clampValue(roundToMillionths(value + delta), {min: minimum, max: maximum}));
   }
 
   return (

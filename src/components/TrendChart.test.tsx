@@ -1,7 +1,8 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {TrendChart, type TrendDay} from './TrendChart';
+import type {DaySummary} from '../domain/score';
+import {TrendChart} from './TrendChart';
 
-const DAYS: TrendDay[] = [
+const DAYS: DaySummary[] = [
   {date: '2027-01-13', score: null, state: 'away'},
   {date: '2027-01-14', score: 0, state: 'missed'},
   {date: '2027-01-15', score: 92, state: 'scored'},

@@ -1,21 +1,15 @@
 import {clsx} from 'clsx';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
+import {formatDate} from '../domain/dateFormats';
+import type {DaySummary} from '../domain/score';
 import type {LocalDate} from '../models/calendar';
 import {AppText} from './AppText';
 
-export interface TrendDay {
-  date: LocalDate;
-  score: number | null;
-  state: 'scored' | 'missed' | 'away' | 'none';
-}
-
 interface TrendChartProps {
   /** Oldest first. The last day is highlighted. */
-  days: readonly TrendDay[];
+  days: readonly DaySummary[];
   onPressDay?: (date: LocalDate) => void;
 }
 
@@ -29,7 +23,7 @@ const MARKER_CLASSES = {
 };
 const LEGEND_STATES = ['missed', 'away'] as const;
 
-function DayColumn({day, isLast}: {day: TrendDay; isLast: boolean}): ReactElement {
+function DayColumn({day, isLast}: {day: DaySummary; isLast: boolean}): ReactElement {
   return (
     <>
       <View className="w-full items-center justify-end" style={{height: PLOT_HEIGHT}}>
@@ -49,7 +43,7 @@ function DayColumn({day, isLast}: {day: TrendDay; isLast: boolean}): ReactElemen
         weight={isLast ? 'semibold' : 'regular'}
         allowFontScaling={false}
         className="mt-1.5">
-        {format(parseISO(day.date), 'EEEEE')}
+        {formatDate(day.date, 'weekdayInitial')}
       </AppText>
     </>
   );
@@ -59,8 +53,8 @@ export function TrendChart({days, onPressDay}: TrendChartProps): ReactElement {
   const {t} = useTranslation();
   const legendStates = LEGEND_STATES.filter(state => days.some(day => day.state === state));
 
-  function describeDay({date, score, state}: TrendDay): string {
-    return t(`common.trend.${state}`, {date: format(parseISO(date), 'EEEE, MMMM d'), score});
+  function describeDay({date, score, state}: DaySummary): string {
+    return t(`common.trend.${state}`, {date: formatDate(date, 'longWithWeekday'), score});
   }
 
   return (

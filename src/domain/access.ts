@@ -1,4 +1,5 @@
 import type {Entitlement, Plan} from '../models/billing';
+import {MILLISECONDS_PER_DAY} from './calendar';
 
 /**
  * What becomes read-only without an entitlement; `notes` is an adult's sending of notes. The
@@ -8,8 +9,6 @@ export type GatedFeature =
   'routines' | 'training' | 'fuel' | 'goals' | 'gpa' | 'mindset' | 'journal' | 'notes';
 
 export const TRIAL_DAY_COUNT = 7;
-
-const DAY_MS = 86_400_000;
 
 /** Applies `expiresAt` to the server's last answer, which may be days old while offline. */
 export function isEntitlementActive({active, expiresAt}: Entitlement, now: Date): boolean {
@@ -28,7 +27,10 @@ export function countTrialDaysLeft(entitlement: Entitlement, now: Date): number 
     return null;
   }
   // `now` can lag by a minute, which must not add an eighth day to a new trial.
-  return Math.min(TRIAL_DAY_COUNT, Math.ceil((Date.parse(expiresAt) - now.getTime()) / DAY_MS));
+  return Math.min(
+    TRIAL_DAY_COUNT,
+    Math.ceil((Date.parse(expiresAt) - now.getTime()) / MILLISECONDS_PER_DAY),
+  );
 }
 
 /** Tells whether a subscription or a club seat is active, as opposed to a trial. */

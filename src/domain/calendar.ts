@@ -6,7 +6,7 @@ export const ALL_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 /** The local time at which missed-day alerts go out and yesterday closes to editing. */
 export const YESTERDAY_CLOSING_TIME: LocalTime = '10:00';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const FORMAT_OPTIONS = {
   date: {year: 'numeric', month: '2-digit', day: '2-digit'},
   time: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},

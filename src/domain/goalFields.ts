@@ -1,10 +1,9 @@
-import {format} from 'date-fns/format';
 import i18next from 'i18next';
 import {z} from 'zod';
 import type {Level} from '../models/account';
 import type {LocalDate} from '../models/calendar';
 import {AREAS, type Goal} from '../models/records';
-import {toDisplayDate} from './calendar';
+import {formatDate} from './dateFormats';
 import {createDecimalSchema, createTextSchema} from './fields';
 import {HORIZONS, isHorizonVisible} from './levels';
 import {
@@ -43,7 +42,7 @@ interface GoalRelations {
 /** Formats a date as "Apr 15", with the year unless `today` is in the same one. */
 export function formatGoalDate(date: LocalDate, today?: LocalDate): string {
   const isThisYear = date.slice(0, 4) === today?.slice(0, 4);
-  return format(toDisplayDate(date), isThisYear ? 'MMM d' : 'MMM d, yyyy');
+  return formatDate(date, isThisYear ? 'short' : 'shortWithYear');
 }
 
 function describeConflict(

@@ -1,5 +1,5 @@
 import type {Goal} from '../models/records';
-import {MAX_DECIMAL_PLACES, roundToMillionths} from './decimal';
+import {clampValue, MAX_DECIMAL_PLACES, roundToMillionths} from './decimal';
 import {GOAL_VALUE_RANGE} from './limits';
 import {isTargetReached} from './pace';
 
@@ -22,8 +22,7 @@ export function updateGoal(goal: Goal, changes: Partial<Goal>): Goal {
 
 /** Adds `amount`, which is negative for a correction, within the range of `currentValue`. */
 export function addProgress(goal: Goal, amount: number): Goal {
-  const {min, max} = GOAL_VALUE_RANGE;
-  const currentValue = Math.min(max, Math.max(min, roundToMillionths(goal.currentValue + amount)));
+  const currentValue = clampValue(roundToMillionths(goal.currentValue + amount), GOAL_VALUE_RANGE);
   return updateGoal(goal, {currentValue});
 }
 

@@ -1,3 +1,5 @@
+import {sumValues} from './decimal';
+
 export const SESSION_CATEGORIES = ['game', 'setback', 'life', 'simple'] as const;
 export type SessionCategory = (typeof SESSION_CATEGORIES)[number];
 
@@ -35,7 +37,7 @@ export function listSessionIds(category: SessionCategory): SessionId[] {
 /** Returns the time at which a step starts. An index past the last step gives the session's end. */
 export function getStepStartMs(id: SessionId, stepIndex: number): number {
   const earlierSteps = GUIDED_SESSIONS[id].stepSeconds.slice(0, stepIndex);
-  return earlierSteps.reduce((sum, seconds) => sum + seconds, 0) * 1000;
+  return sumValues(earlierSteps) * 1000;
 }
 
 export function getSessionDurationMs(id: SessionId): number {

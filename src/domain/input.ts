@@ -33,6 +33,14 @@ export function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();
 }
 
+/** Returns `text` in lower case and without accents, for comparison: "José" becomes "jose". */
+export function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F]/g, '');
+}
+
 function toAsciiDigits(text: string): string {
   // Each of these scripts has its zero at a multiple of 16.
   return text.replace(NON_ASCII_DIGIT, digit => String(digit.charCodeAt(0) % 16));

@@ -1,7 +1,7 @@
 import type {LocalDate} from '../models/calendar';
 import type {Goal} from '../models/records';
 import {countDaysBetween, DAYS_PER_WEEK} from './calendar';
-import {roundToMillionths, toMillionths} from './decimal';
+import {clampValue, roundToMillionths, toMillionths} from './decimal';
 
 export type PaceInput = Pick<Goal, 'startDate' | 'dueDate' | 'targetValue' | 'currentValue'>;
 export type PaceStatus = 'on_pace' | 'behind' | 'done';
@@ -46,7 +46,7 @@ export function getProgressShare(goal: PaceInput): number {
 export function getElapsedShare(goal: PaceInput, today: LocalDate): number {
   const share =
     countDaysBetween(goal.startDate, today) / countDaysBetween(goal.startDate, goal.dueDate);
-  return Math.min(Math.max(share, 0), 1);
+  return clampValue(share, {min: 0, max: 1});
 }
 
 /** Returns the value that even progress reaches by `today`. */

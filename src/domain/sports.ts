@@ -1,3 +1,5 @@
+import {foldText} from './input';
+
 /** The sports that onboarding offers and that have training suggestions. */
 export const SPORTS = [
   'soccer',
@@ -42,10 +44,7 @@ const SPORT_PATTERNS: Record<Sport, RegExp> = {
 
 /** Finds the sport in a profile's free text, such as "JV B-ball". Of several, the first named wins. */
 export function matchSport(text: string): Sport | null {
-  const words = text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  const words = foldText(text)
     .replace(/[^a-z]+/g, ' ')
     .trim();
   const matches = SPORTS.map(sport => ({sport, index: words.search(SPORT_PATTERNS[sport])}))

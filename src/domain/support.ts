@@ -1,6 +1,6 @@
 import type {LocalDate} from '../models/calendar';
 import type {RecordReader} from '../models/records';
-import {addDaysToDate, listDates} from './calendar';
+import {listDatesEndingOn} from './calendar';
 
 const WINDOW_DAY_COUNT = 5;
 const MIN_LOW_DAY_COUNT = 3;
@@ -15,7 +15,7 @@ export function shouldOfferSupport(
   today: LocalDate,
   dismissedOn?: LocalDate,
 ): boolean {
-  const lowDates = listDates(addDaysToDate(today, 1 - WINDOW_DAY_COUNT), today)
+  const lowDates = listDatesEndingOn(today, WINDOW_DAY_COUNT)
     .filter(date => !dismissedOn || date > dismissedOn)
     .filter(date => (records.get('checkIns', date)?.emotional ?? Infinity) <= MAX_LOW_RATING);
   return lowDates.length >= MIN_LOW_DAY_COUNT;

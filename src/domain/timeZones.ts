@@ -1,4 +1,5 @@
 import REGIONS_BY_ZONE from '../assets/timeZones.json';
+import {foldText} from './input';
 
 export interface TimeZone {
   /** The IANA name, such as America/New_York. */
@@ -18,10 +19,7 @@ export function describeTimeZone(name: string): TimeZone {
 
 /** Splits `text` into lower-case words without accents or punctuation. */
 function splitWords(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  return foldText(text)
     .split(/[\s/_,.()-]+/)
     .filter(Boolean);
 }

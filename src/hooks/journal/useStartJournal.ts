@@ -1,11 +1,10 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {t} from 'i18next';
-import {showToast} from '../../components/showToast';
 import type {Account} from '../../models/account';
 import {replaceJournalKey} from '../../services/api/journal';
 import {generateJournalSecret} from '../../services/journal/cipher';
 import {useProfile} from '../account/useAccount';
-import {getErrorMessage} from '../errors/getErrorMessage';
+import {showErrorToast} from '../errors/showErrorToast';
 import {useSessionStore} from '../session/useSessionStore';
 import {useUserScope} from '../session/useUserScope';
 
@@ -23,8 +22,7 @@ export function useStartJournal(): UseMutationResult<Account, Error, void> {
     onSuccess: saveAccount,
     onError(error) {
       void connection.refresh();
-      const message = getErrorMessage(error, {journal_key_conflict: t('journal.restart.conflict')});
-      showToast({message, tone: 'error'});
+      showErrorToast(error, {journal_key_conflict: t('journal.restart.conflict')});
     },
   });
 }

@@ -1,8 +1,7 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {showToast} from '../../components/showToast';
 import type {LinkNotice} from '../../models/links';
 import {acknowledgeNotice, fetchNotices} from '../../services/api/links';
-import {getErrorMessage} from '../errors/getErrorMessage';
+import {showErrorToast} from '../errors/showErrorToast';
 import {useUserScope} from '../session/useUserScope';
 
 const NOTICES_QUERY_KEY = ['links', 'notices'];
@@ -26,7 +25,7 @@ export function useNotices(): Notices {
       queryClient.setQueryData<LinkNotice[]>(NOTICES_QUERY_KEY, notices =>
         notices?.filter(notice => notice.id !== noticeId),
       ),
-    onError: error => showToast({message: getErrorMessage(error), tone: 'error'}),
+    onError: error => showErrorToast(error),
     onSettled: () => queryClient.invalidateQueries({queryKey: NOTICES_QUERY_KEY}),
   });
   return {notices: data, dismissNotice: dismissal.mutate};

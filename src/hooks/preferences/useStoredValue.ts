@@ -1,7 +1,6 @@
-import {t} from 'i18next';
 import {useCallback} from 'react';
 import {useStore} from 'zustand';
-import {showToast} from '../../components/showToast';
+import {showStorageErrorToast} from '../errors/showErrorToast';
 import {useUserScope} from '../session/useUserScope';
 
 /**
@@ -15,10 +14,7 @@ export function useStoredValue<Value>(
   const storedValue = useStore(valueStore, state => state.values[name] as Value | undefined);
   const setStoredValue = useCallback(
     (value: Value | undefined) => {
-      valueStore
-        .getState()
-        .setValue(name, value)
-        .catch(() => showToast({message: t('errors.storageWrite'), tone: 'error'}));
+      valueStore.getState().setValue(name, value).catch(showStorageErrorToast);
     },
     [valueStore, name],
   );

@@ -1,8 +1,7 @@
-import {t} from 'i18next';
 import {useCallback} from 'react';
-import {showToast} from '../../components/showToast';
 import type {RecordChange, RecordReader} from '../../models/records';
 import {getCorrectedTime} from '../../sync/syncContext';
+import {showStorageErrorToast} from '../errors/showErrorToast';
 import {useUserScope} from '../session/useUserScope';
 
 /**
@@ -21,7 +20,7 @@ export function useWriteRecords(): WriteRecords {
       try {
         await scope.recordStore.getState().write(createChanges, getCorrectedTime(scope));
       } catch {
-        showToast({message: t('errors.storageWrite'), tone: 'error'});
+        showStorageErrorToast();
         return false;
       }
       scope.connection.requestSync();

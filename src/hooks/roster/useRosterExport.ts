@@ -1,12 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
 import {t} from 'i18next';
-import {showToast} from '../../components/showToast';
 import {roundToTenths} from '../../domain/decimal';
 import {filterRoster, getScoresByDate, sortByName} from '../../domain/roster';
 import type {RosterAthlete} from '../../models/reports';
 import type {Team} from '../../models/teams';
 import {CSV_MIME_TYPE, type CsvCell, formatCsv} from '../../services/csv';
 import {useToday} from '../clock/useClock';
+import {showErrorToast} from '../errors/showErrorToast';
 import {useServices} from '../session/useServices';
 
 const COLUMNS = ['name', 'sport', 'level', 'teams', 'weeklyScore', 'streak', 'bestStreak'] as const;
@@ -51,6 +51,6 @@ export function useRosterExport(
         mimeType: CSV_MIME_TYPE,
         content: formatRosterCsv(filterRoster(athletes, {teamId}), teams),
       }),
-    onError: () => showToast({message: t('errors.unexpected'), tone: 'error'}),
+    onError: error => showErrorToast(error),
   }).mutate;
 }

@@ -6,10 +6,11 @@ import {CardHeader} from '../../components/CardHeader';
 import {DAY_STATUS_ICONS} from '../../components/DayStatusPill';
 import {Divider} from '../../components/Divider';
 import {TrendChart} from '../../components/TrendChart';
+import {formatDate} from '../../domain/dateFormats';
 import {formatScore} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
 import type {AthleteDetail} from '../../models/reports';
-import {formatShortDate, roundScore} from '../roster/athleteText';
+import {roundScore} from '../roster/athleteText';
 import {StatusLine} from '../roster/StatusLine';
 import {useFormatAge} from './useFormatAge';
 
@@ -42,7 +43,7 @@ export function TrendCard({athlete}: {athlete: AthleteDetail}): ReactElement {
                 iconColor="accent"
                 text={t('roster.detail.dayStatus', {
                   status: t(`seasons.statuses.${status}`),
-                  date: formatShortDate(date),
+                  date: formatDate(date, 'shortWithWeekday'),
                 })}
               />
             ),

@@ -1,6 +1,6 @@
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
 import {countTrialDaysLeft, isEntitlementActive} from '../../domain/access';
+import {formatDate} from '../../domain/dateFormats';
 import type {Entitlement} from '../../models/billing';
 
 /** Describes an athlete's entitlement in one line, such as "Free trial: 3 days left". */
@@ -22,5 +22,5 @@ export function describeEntitlement(entitlement: Entitlement, now: Date): string
 export function describeExpiry({expiresAt}: Entitlement): string {
   return expiresAt === null
     ? t('billing.member.noEnd')
-    : t('billing.member.until', {date: format(expiresAt, 'MMMM d, yyyy')});
+    : t('billing.member.until', {date: formatDate(new Date(expiresAt), 'longWithYear')});
 }

@@ -14,6 +14,7 @@ import {
   listUnratedAreas,
   type Rating,
 } from '../../domain/checkIn';
+import {formatDate} from '../../domain/dateFormats';
 import {hasSimpleCheckIn} from '../../domain/levels';
 import {useProfile} from '../../hooks/account/useAccount';
 import {useCheckInDraft} from '../../hooks/checkIn/useCheckInDraft';
@@ -26,7 +27,6 @@ import {type Area, AREAS} from '../../models/records';
 import {useConfirmDiscard} from '../shared/useDiscardGuard';
 import {AreaRating} from './AreaRating';
 import {CheckInSummary} from './CheckInSummary';
-import {formatWeekday} from './formatWeekday';
 import {RookieRatings} from './RookieRatings';
 
 /** The check-in form of `date`. Once saved it folds to a summary, which reopens it for editing. */
@@ -76,7 +76,7 @@ export function CheckInCard({date}: {date: LocalDate}): ReactElement {
     <Card aria-label={t('checkIn.title')}>
       <CardHeader
         title={t('checkIn.title')}
-        subtitle={isToday ? undefined : t('checkIn.forDay', {weekday: formatWeekday(date)})}
+        subtitle={isToday ? undefined : t('checkIn.forDay', {weekday: formatDate(date, 'weekday')})}
         detail={isSimple ? undefined : t('checkIn.progress', {ratedCount})}
       />
       {isSimple ? (

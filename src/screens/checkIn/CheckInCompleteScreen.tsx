@@ -8,11 +8,11 @@ import {Button} from '../../components/Button';
 import {Confetti} from '../../components/Confetti';
 import {Icon} from '../../components/Icon';
 import {Screen} from '../../components/Screen';
+import {formatDate} from '../../domain/dateFormats';
 import {useCheckInStreak} from '../../hooks/checkIn/useCheckInStreak';
 import {useToday} from '../../hooks/clock/useClock';
 import type {LocalDate} from '../../models/calendar';
 import {NewBadges} from '../progress/NewBadges';
-import {formatWeekday} from './formatWeekday';
 
 export function CheckInCompleteScreen({route}: StaticScreenProps<{date: LocalDate}>): ReactElement {
   const {t} = useTranslation();
@@ -43,7 +43,7 @@ export function CheckInCompleteScreen({route}: StaticScreenProps<{date: LocalDat
         <AppText variant="reading" tone="secondary" className="text-center">
           {isToday
             ? t('checkIn.complete.message', {count: streak})
-            : t('checkIn.complete.yesterdayMessage', {weekday: formatWeekday(date)})}
+            : t('checkIn.complete.yesterdayMessage', {weekday: formatDate(date, 'weekday')})}
         </AppText>
       </View>
       <NewBadges />

@@ -2,12 +2,12 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {addDaysToDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {useCheckInDraft} from '../../hooks/checkIn/useCheckInDraft';
 import {useEditableYesterday} from '../../hooks/checkIn/useEditableYesterday';
 import {useToday} from '../../hooks/clock/useClock';
 import type {LocalDate} from '../../models/calendar';
 import {CheckInCard} from './CheckInCard';
-import {formatWeekday} from './formatWeekday';
 
 /** Today's check-in, unless one that was in progress at midnight still holds yesterday's date. */
 export function DailyStandard(): ReactElement {
@@ -25,7 +25,7 @@ export function DailyStandard(): ReactElement {
       {isContinuing && (
         <Banner
           icon="moon"
-          message={t('checkIn.continuing.message', {weekday: formatWeekday(date)})}
+          message={t('checkIn.continuing.message', {weekday: formatDate(date, 'weekday')})}
           action={{label: t('checkIn.continuing.switch'), onPress: () => setSkippedDate(date)}}
         />
       )}

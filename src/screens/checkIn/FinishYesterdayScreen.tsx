@@ -5,20 +5,20 @@ import {Banner} from '../../components/Banner';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {formatDate} from '../../domain/dateFormats';
 import {useEditableYesterday} from '../../hooks/checkIn/useEditableYesterday';
 import type {LocalDate} from '../../models/calendar';
 import {FuelCard} from '../fuel/FuelCard';
 import {RoutineCards} from '../routines/RoutineCards';
 import {TrainingCard} from '../training/TrainingCard';
 import {CheckInCard} from './CheckInCard';
-import {formatWeekday} from './formatWeekday';
 
 export function FinishYesterdayScreen({route}: StaticScreenProps<{date: LocalDate}>): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {date} = route.params;
   const isEditable = useEditableYesterday() === date;
-  const weekday = formatWeekday(date);
+  const weekday = formatDate(date, 'weekday');
   const header = <ScreenHeader title={t('checkIn.yesterday.screenTitle', {weekday})} />;
 
   if (!isEditable) {

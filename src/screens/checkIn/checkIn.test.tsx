@@ -4,14 +4,11 @@ import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createTestServices, type TestServices} from '../../../test/createTestServices';
 import {createAccount, createCheckIn, createProfile, NOW, TODAY} from '../../../test/factories';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 
 const YESTERDAY = '2027-01-14';
 const THURSDAY_23_50 = '2027-01-15T04:50:00Z';
 const FRIDAY_09_59 = '2027-01-15T14:59:00Z';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 function resumeAfterMinutes(services: TestServices, minutes: number) {
   services.clock.offsetMs += minutes * 60_000;

@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
-import {showToast} from '../../components/showToast';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {useServices} from '../../hooks/session/useServices';
 import type {InviteCode} from '../../models/links';
 import {CodeDisplay} from './CodeDisplay';
@@ -24,7 +24,7 @@ export function InviteCodeCard({invite, athleteName, children}: InviteCodeCardPr
   function shareCode(): void {
     sharing
       .shareText(t('connections.invite.shareMessage', {name: athleteName, code}))
-      .catch(() => showToast({message: t('errors.unexpected'), tone: 'error'}));
+      .catch(showErrorToast);
   }
 
   return (

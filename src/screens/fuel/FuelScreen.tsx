@@ -1,12 +1,12 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import {format} from 'date-fns/format';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {getEditableDates, toDisplayDate} from '../../domain/calendar';
+import {getEditableDates} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {getFuelLog} from '../../domain/fuel';
 import {FUEL_FIELDS} from '../../domain/score';
 import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
@@ -30,7 +30,7 @@ export function FuelScreen({route}: StaticScreenProps<{date?: LocalDate}>): Reac
   const logFuel = useLogFuel();
   const [editedLog, setEditedLog] = useState<FuelLog | null>(null);
 
-  const dateText = <AppText tone="secondary">{format(toDisplayDate(date), 'EEE, MMM d')}</AppText>;
+  const dateText = <AppText tone="secondary">{formatDate(date, 'shortWithWeekday')}</AppText>;
 
   return (
     <Screen header={<ScreenHeader title={t('fuel.title')} trailing={dateText} />}>

@@ -43,7 +43,7 @@ function BreakdownForm({goal}: {goal: GoalRecord}): ReactElement {
       })),
     },
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const markSaved = useDiscardGuard(formState.isDirty);
 
   const steps = useWatch({control, name: 'steps'}).map(({isIncluded, child}) => ({
     ...child,
@@ -68,7 +68,7 @@ function BreakdownForm({goal}: {goal: GoalRecord}): ReactElement {
       parentGoalId: (children[index - 1] ?? goal).id,
     }));
     if (await createGoals(linkedChildren)) {
-      allowLeaving();
+      markSaved();
       navigation.goBack();
     }
   }

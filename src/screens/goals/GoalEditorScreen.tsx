@@ -24,11 +24,11 @@ import {useGoalTree} from '../../hooks/goals/useGoalTree';
 import {useUpdateGoal} from '../../hooks/goals/useUpdateGoal';
 import {AREAS, type Goal} from '../../models/records';
 import {createRecordId} from '../../services/recordId';
+import {useAreaNames} from '../shared/useAreaNames';
 import {useDiscardGuard} from '../shared/useDiscardGuard';
 import {proposeGoalInput, toGoalInput} from './goalInput';
 import {TargetFields, WhyField} from './GoalTextFields';
 import {ParentField} from './ParentField';
-import {useAreaLabel} from './useAreaLabel';
 import {useGoalForm} from './useGoalForm';
 
 /** Edits the goal `goalId`. Without one, it creates a goal that starts from the other params. */
@@ -39,7 +39,7 @@ const PROPOSED_FIELDS = ['dueDate', 'targetValue', 'unit', 'area'] as const;
 export function GoalEditorScreen({route: {params}}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const getAreaLabel = useAreaLabel();
+  const areaNames = useAreaNames();
   const {level} = useProfile();
   const today = useToday();
   const tree = useGoalTree();
@@ -61,7 +61,7 @@ export function GoalEditorScreen({route: {params}}: Props): ReactElement {
   }
   const form = useGoalForm(goal ? toGoalInput(goal) : getInitialInput());
   const {control, values, changeValues, formState} = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const markSaved = useDiscardGuard(formState.isDirty);
   const parent = findGoal(tree, values.parentGoalId);
   const children = listChildren(tree, goalId);
   const dueDateError = getDueDateError(values, {level, parent, children});
@@ -91,7 +91,7 @@ export function GoalEditorScreen({route: {params}}: Props): ReactElement {
     if (!isSaved) {
       return;
     }
-    allowLeaving();
+    markSaved();
     const wasActive = !goal || getGoalStatus(goal) === 'active';
     if (wasActive && isTargetReached({...fields, currentValue})) {
       navigation.dispatch(StackActions.replace('GoalFinished', {goalId}));
@@ -163,7 +163,7 @@ export function GoalEditorScreen({route: {params}}: Props): ReactElement {
         <Field label={t('goals.fields.area')}>
           <ChipGroup
             label={t('goals.fields.area')}
-            options={AREAS.map(area => ({value: area, label: getAreaLabel(area), icon: area}))}
+            options={AREAS.map(area => ({value: area, label: areaNames[area], icon: area}))}
             value={values.area}
             onChange={area => changeValues({area})}
           />

@@ -13,10 +13,10 @@ import {addDaysToDate} from '../../domain/calendar';
 import {goalSchema} from '../../domain/goalFields';
 import {formatGoalAmount} from '../../domain/goalProgress';
 import {AREAS, type Goal} from '../../models/records';
+import {useAreaNames} from '../shared/useAreaNames';
 import {GoalHeading} from './GoalHeading';
 import {GoalProgress} from './GoalProgress';
 import {TargetFields, WhyField} from './GoalTextFields';
-import {useAreaLabel} from './useAreaLabel';
 import type {GoalForm} from './useGoalForm';
 
 interface StepProps {
@@ -28,7 +28,7 @@ const DEADLINES = ['sixMonths', 'nineMonths', 'year'] as const;
 
 export function AreaStep({form}: StepProps): ReactElement {
   const {t} = useTranslation();
-  const getAreaLabel = useAreaLabel();
+  const areaNames = useAreaNames();
   return (
     <View role="radiogroup" aria-label={t('goals.fields.area')} className="gap-2">
       {AREAS.map(area => (
@@ -36,7 +36,7 @@ export function AreaStep({form}: StepProps): ReactElement {
           key={area}
           icon={area}
           iconColor={area}
-          title={getAreaLabel(area)}
+          title={areaNames[area]}
           description={t(`goals.finder.areas.${area}.summary`)}
           isSelected={form.values.area === area}
           onPress={() => form.changeValues({area})}

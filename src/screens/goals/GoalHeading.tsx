@@ -5,8 +5,8 @@ import {AppText} from '../../components/AppText';
 import {IconTile} from '../../components/IconTile';
 import {useToday} from '../../hooks/clock/useClock';
 import type {Goal} from '../../models/records';
+import {useAreaNames} from '../shared/useAreaNames';
 import {describeSchedule} from './paceText';
-import {useAreaLabel} from './useAreaLabel';
 
 interface GoalHeadingProps {
   goal: Goal;
@@ -17,14 +17,14 @@ interface GoalHeadingProps {
 /** The top of a hero card: the goal's area, due date, title and "why". */
 export function GoalHeading({goal, isInList = false}: GoalHeadingProps): ReactElement {
   const {t} = useTranslation();
-  const getAreaLabel = useAreaLabel();
+  const areaNames = useAreaNames();
   const today = useToday();
   return (
     <>
       <View className="flex-row items-center gap-3" style={{paddingRight: isInList ? 48 : 0}}>
         <IconTile icon={goal.area} color={goal.area} size={44} />
         <View className="flex-1">
-          <AppText variant="label">{getAreaLabel(goal.area)}</AppText>
+          <AppText variant="label">{areaNames[goal.area]}</AppText>
           <AppText variant="caption" tone="secondary">
             {describeSchedule(goal, today)}
           </AppText>

@@ -1,57 +1,19 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {Button} from 'react-native';
-import {createTestServices} from '../../../test/createTestServices';
-import {createAccount, createGoal, createProfile, TODAY} from '../../../test/factories';
-import {flushTabNavigator, renderApp} from '../../../test/renderApp';
+import {TODAY} from '../../../test/factories';
+import {READ_ONLY_ROUTES} from '../../../test/fakeApi';
+import {
+  CHILD_ID,
+  createChildGoal,
+  createGoalChange,
+  createYearGoal,
+  openGoal,
+  openGoals,
+  ROOKIE,
+  YEAR_ID,
+} from '../../../test/goalFixtures';
+import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import {addDaysToDate} from '../../domain/calendar';
-import type {DateTimePickerProps} from '../../models/picker';
-import type {Goal, RecordChange} from '../../models/records';
-
-const YEAR_ID = '01900000-0000-7000-8000-000000000001';
-const CHILD_ID = '01900000-0000-7000-8000-000000000002';
-const ROOKIE = createAccount({profile: createProfile({level: 'rookie'})});
-
-function createRecord(id: string, overrides: Partial<Goal>): RecordChange {
-  return {type: 'goals', id, data: createGoal({unit: 'runs', ...overrides})};
-}
-
-function createYearGoal(overrides: Partial<Goal> = {}) {
-  const dates = {startDate: '2027-01-01', dueDate: '2028-01-01'};
-  return createRecord(YEAR_ID, {
-    horizon: 'year',
-    title: 'Make varsity',
-    targetValue: 100,
-    ...dates,
-    ...overrides,
-  });
-}
-
-function createChildGoal(overrides: Partial<Goal> = {}) {
-  return createRecord(CHILD_ID, {title: 'January runs', parentGoalId: YEAR_ID, ...overrides});
-}
-
-/** A phone whose date picker offers only `date`. */
-function createServicesPicking(date: string) {
-  function DateTimePicker({isVisible, onConfirm}: DateTimePickerProps) {
-    return isVisible ? <Button title="Pick" onPress={() => onConfirm(date)} /> : null;
-  }
-  return {...createTestServices(), DateTimePicker};
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
-async function openGoals(options: Parameters<typeof renderApp>[0] = {}) {
-  const app = await renderApp(options);
-  await userEvent.press(screen.getByRole('tab', {name: 'Goals'}));
-  await flushTabNavigator();
-  return app;
-}
-
-async function openGoal(title: string) {
-  await userEvent.press(await screen.findByText(title));
-}
 
 describe('the list', () => {
   it('shows today’s mark and the rate that catches up', async () => {
@@ -83,7 +45,7 @@ describe('the list', () => {
       const dueDate = addDaysToDate(TODAY, -7 * (index + 1));
       const id = `01900000-0000-7000-8000-${String(index).padStart(12, '0')}`;
       const startDate = addDaysToDate(dueDate, -7);
-      return createRecord(id, {
+      return createGoalChange(id, {
         horizon: 'week',
         status: 'done',
         title: 'Old week',
@@ -185,125 +147,9 @@ describe('status', () => {
   });
 });
 
-describe('the editor', () => {
-  it('refuses a target of 0 beside the field', async () => {
-    await openGoals();
-    await pressButton('Add a goal');
-
-    await userEvent.paste(screen.getByLabelText('Target'), '0');
-
-    expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a number from 0.01/);
-  });
-
-  it('refuses a due date after the parent’s', async () => {
-    const services = createServicesPicking('2028-01-02');
-    await openGoals({services, records: [createYearGoal(), createChildGoal()]});
-    await openGoal('January runs');
-    await pressButton('Edit goal');
-
-    await pressButton(/^Due date/);
-    await pressButton('Pick');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/“Make varsity”, which is due Jan 1, 2028/);
-    expect(screen.getByRole('button', {name: 'Save goal'})).toBeDisabled();
-  });
-
-  it('refuses to move a parent before its child, and names the child', async () => {
-    const services = createServicesPicking('2027-01-30');
-    await openGoals({services, records: [createYearGoal(), createChildGoal()]});
-    await openGoal('Make varsity');
-    await pressButton('Edit goal');
-
-    await pressButton(/^Due date/);
-    await pressButton('Pick');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/“January runs” is part of this goal/);
-  });
-
-  it('proposes this week’s target from Today', async () => {
-    await renderApp({records: [createYearGoal()]});
-
-    await pressButton(/Set this week’s goal/);
-
-    expect(screen.getByLabelText('Target')).toHaveDisplayValue('2');
-  });
-
-  it('keeps a typed target when the horizon changes', async () => {
-    await renderApp({records: [createYearGoal()]});
-    await pressButton(/Set this week’s goal/);
-    await userEvent.paste(screen.getByLabelText('Target'), '7');
-
-    await userEvent.press(screen.getByRole('radio', {name: '30 days'}));
-
-    expect(screen.getByLabelText('Target')).toHaveDisplayValue('7');
-  });
-
-  it('keeps the link to a hidden parent when Rookie edits its child', async () => {
-    const records = [createYearGoal({horizon: 'q90'}), createChildGoal()];
-    const app = await openGoals({account: ROOKIE, records});
-    await openGoal('January runs');
-    await pressButton('Edit goal');
-
-    await userEvent.paste(screen.getByLabelText('Goal name'), 'Winter runs');
-    await pressButton('Save goal');
-
-    expect((await app.readStoredRecords()).get('goals', CHILD_ID)).toMatchObject({
-      title: 'Winter runs',
-      parentGoalId: YEAR_ID,
-    });
-  });
-});
-
-describe('the Goal Finder', () => {
-  it('keeps the answers after Back', async () => {
-    await openGoals();
-    await pressButton('Find my goal');
-    await pressButton('Continue');
-    await pressButton(/Build my engine/);
-
-    await pressButton('Back');
-    await pressButton('Continue');
-
-    expect(screen.getByLabelText('Goal name')).toHaveDisplayValue('Build my engine');
-  });
-
-  it('asks for a name and a target before the next step', async () => {
-    await openGoals();
-    await pressButton('Find my goal');
-    await pressButton('Continue');
-
-    await pressButton('Continue');
-
-    expect(screen.getAllByRole('alert')).toHaveLength(2);
-  });
-});
-
-it('links each included step of a breakdown to the previous included one', async () => {
-  const app = await openGoals({records: [createYearGoal()]});
-  await pressButton('Break it down');
-
-  await userEvent.press(screen.getByRole('switch', {name: '90-day goal'}));
-  await pressButton('Add 2 goals');
-
-  const goals = (await app.readStoredRecords()).list('goals');
-  const monthGoal = goals.find(goal => goal.horizon === 'd30');
-  expect(monthGoal?.parentGoalId).toBe(YEAR_ID);
-  expect(goals.find(goal => goal.horizon === 'week')?.parentGoalId).toBe(monthGoal?.id);
-});
-
 describe('without an entitlement', () => {
-  const routes = {
-    'GET /entitlements': () => ({
-      source: 'trial',
-      active: false,
-      expiresAt: null,
-      clubName: null,
-      planId: null,
-    }),
-  };
-
   async function openReadOnlyGoal() {
-    const app = await openGoals({routes, records: [createChildGoal()]});
+    const app = await openGoals({routes: READ_ONLY_ROUTES, records: [createChildGoal()]});
     await screen.findByRole('button', {name: 'See plans'});
     await openGoal('January runs');
     return app;

@@ -41,7 +41,7 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
     resolver: zodResolver(courseSchema),
     defaultValues: {...course, credits: String(course.credits)},
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const markSaved = useDiscardGuard(formState.isDirty);
   const grade = useController({control, name: 'grade'}).field;
   const type = useController({control, name: 'type'}).field;
   const credits = courseSchema.shape.credits.safeParse(useWatch({control, name: 'credits'})).data;
@@ -51,14 +51,14 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
 
   async function submitCourse(fields: CourseFields): Promise<void> {
     if (await saveCourse(courseId, fields)) {
-      allowLeaving();
+      markSaved();
       navigation.goBack();
     }
   }
 
   async function removeCourse(): Promise<void> {
     if (await deleteCourse(courseId)) {
-      allowLeaving();
+      markSaved();
       navigation.goBack();
       showToast({
         message: t('gpa.editor.deleted', {name: course.name}),

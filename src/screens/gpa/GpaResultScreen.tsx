@@ -1,5 +1,4 @@
 import {StackActions, type StaticScreenProps, useNavigation} from '@react-navigation/native';
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
@@ -11,6 +10,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SectionHeading} from '../../components/SectionHeading';
 import {useConfirm} from '../../components/useConfirm';
+import {formatDate} from '../../domain/dateFormats';
 import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
 import {useDeleteGpaResult} from '../../hooks/gpa/useGpaResults';
 import {useRecord} from '../../hooks/records/useRecords';
@@ -78,7 +78,9 @@ export function GpaResultScreen({route}: StaticScreenProps<{resultId: string}>):
         <CardHeader
           icon="document"
           title={termName}
-          subtitle={t('gpa.history.savedOn', {date: format(new Date(savedAt), 'MMM d, yyyy')})}
+          subtitle={t('gpa.history.savedOn', {
+            date: formatDate(new Date(savedAt), 'shortWithYear'),
+          })}
         />
         <GpaFigures courses={courses} />
       </Card>

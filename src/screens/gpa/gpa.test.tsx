@@ -1,6 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createCourse, NOW} from '../../../test/factories';
-import {flushTabNavigator, renderApp} from '../../../test/renderApp';
+import {renderApp} from '../../../test/renderApp';
+import {openTab, pressButton} from '../../../test/userActions';
 import type {RecordChange} from '../../models/records';
 
 const BIOLOGY: RecordChange = {
@@ -14,14 +15,9 @@ const FALL_RESULT: RecordChange = {
   data: {termName: 'Fall', savedAt: NOW, courses: [createCourse({name: 'Algebra', grade: 'B'})]},
 };
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function openCalculator(records: RecordChange[] = []) {
   const app = await renderApp({records});
-  await userEvent.press(screen.getByRole('tab', {name: 'Goals'}));
-  await flushTabNavigator();
+  await openTab('Goals');
   await pressButton(/GPA calculator/);
   return {
     ...app,

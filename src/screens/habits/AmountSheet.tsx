@@ -8,13 +8,12 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {FormTextField} from '../../components/FormTextField';
 import {Sheet} from '../../components/Sheet';
-import {getIsoWeekday} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {createDecimalSchema} from '../../domain/fields';
 import type {NumberRange} from '../../domain/limits';
 import {useToday} from '../../hooks/clock/useClock';
 import type {LocalDate} from '../../models/calendar';
 import {useConfirmDiscard} from '../shared/useDiscardGuard';
-import {formatWeekday} from './weekdays';
 
 interface AmountFormProps {
   label: string;
@@ -83,7 +82,7 @@ export function AmountSheet({
 }: AmountFormProps & {title: string; date: LocalDate}): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const weekday = formatWeekday(getIsoWeekday(date), 'full');
+  const weekday = formatDate(date, 'weekday');
   const confirmDiscard = useConfirmDiscard();
   const [hasDraft, setHasDraft] = useState(false);
 

@@ -41,18 +41,18 @@ export function ItemFormScreen<Values extends FieldValues, Draft>({
   const {runIfEntitled} = useFeatureGate(ITEM_FEATURES[type]);
   const archiveItem = useArchiveItem(type);
   const {isDirty, isSubmitting} = form.formState;
-  const releaseGuard = useDiscardGuard(isDirty);
+  const markSaved = useDiscardGuard(isDirty);
 
   const submitForm = form.handleSubmit(async draft => {
     if (await onSave(draft)) {
-      releaseGuard();
+      markSaved();
       (onSaved ?? navigation.goBack)(draft);
     }
   });
 
   async function deleteItem(deletedItem: ItemOfType<ItemType>): Promise<void> {
     if (await archiveItem(deletedItem.id, getItemName(deletedItem))) {
-      releaseGuard();
+      markSaved();
       navigation.goBack();
     }
   }

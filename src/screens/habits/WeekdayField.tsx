@@ -49,7 +49,7 @@ export function WeekdayField<Values extends FieldValues, Output>({
                 <Pressable
                   key={weekday}
                   role="checkbox"
-                  aria-label={formatWeekday(weekday, 'full')}
+                  aria-label={formatWeekday(weekday, 'weekday')}
                   aria-checked={isSelected}
                   onPress={() => toggleWeekday(weekday)}
                   className="min-h-11 min-w-11 p-0.5 active:opacity-70">
@@ -59,7 +59,7 @@ export function WeekdayField<Values extends FieldValues, Output>({
                       isSelected ? 'border-primary bg-primary' : 'border-control',
                     )}>
                     <AppText variant="label" tone={isSelected ? 'onPrimary' : 'secondary'}>
-                      {formatWeekday(weekday, 'initial')}
+                      {formatWeekday(weekday, 'weekdayInitial')}
                     </AppText>
                   </View>
                 </Pressable>

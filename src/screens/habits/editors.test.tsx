@@ -1,8 +1,10 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
 import {createAccount, createProfile, TODAY} from '../../../test/factories';
+import {READ_ONLY_ROUTES} from '../../../test/fakeApi';
 import {createRoutineRecords, createTrainingRecords} from '../../../test/habitRecords';
 import {renderApp} from '../../../test/renderApp';
+import {pressButtons} from '../../../test/userActions';
 import {listDates} from '../../domain/calendar';
 import {listActiveItems} from '../../domain/items';
 import {MAX_ITEM_COUNTS} from '../../domain/limits';
@@ -17,12 +19,6 @@ const RECORDS = [
   ...createRoutineRecords({title: 'Stretch', order: 1}, ['2027-01-12']),
   ...createTrainingRecords({name: 'Push-ups'}, {'2027-01-13': 25, '2027-01-14': 50}),
 ];
-
-async function pressButtons(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await userEvent.press(await screen.findByRole('button', {name}));
-  }
-}
 
 async function replaceText(label: string, text: string) {
   await userEvent.paste(screen.getByLabelText(label), text);
@@ -152,18 +148,8 @@ describe('the training editor', () => {
 });
 
 describe('without an entitlement', () => {
-  const routes = {
-    'GET /entitlements': () => ({
-      source: 'trial',
-      active: false,
-      expiresAt: null,
-      clubName: null,
-      planId: null,
-    }),
-  };
-
   it('adds no suggestion', async () => {
-    const {readStoredRecords} = await renderApp({routes});
+    const {readStoredRecords} = await renderApp({routes: READ_ONLY_ROUTES});
     await pressButtons('Build my routines');
     await screen.findByRole('button', {name: 'See plans'});
 
@@ -173,7 +159,7 @@ describe('without an entitlement', () => {
   });
 
   it('still deletes a habit', async () => {
-    const {readStoredRecords} = await renderApp({records: RECORDS, routes});
+    const {readStoredRecords} = await renderApp({records: RECORDS, routes: READ_ONLY_ROUTES});
     await openHabit();
     await screen.findByRole('button', {name: 'See plans'});
 

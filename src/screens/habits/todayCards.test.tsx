@@ -4,6 +4,7 @@ import {createTestServices} from '../../../test/createTestServices';
 import {createFuelLog, TODAY} from '../../../test/factories';
 import {createRoutineRecords, createTrainingRecords} from '../../../test/habitRecords';
 import {renderApp, resumeApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import * as cardModule from '../../components/Card';
 
 const BOTH_ROUTINES = [
@@ -13,8 +14,6 @@ const BOTH_ROUTINES = [
 const MONDAYS = {effectiveFrom: '2027-01-01', weekdays: [1]};
 
 const getHabit = (name: RegExp) => screen.getByRole('checkbox', {name});
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', {name}));
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,16 +1,15 @@
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
 import {z} from 'zod';
-import {addDaysToDate, DAYS_PER_WEEK, toDisplayDate} from '../../domain/calendar';
+import {addDaysToDate, DAYS_PER_WEEK} from '../../domain/calendar';
+import {type DateStyle, formatDate} from '../../domain/dateFormats';
 
 /** Any Sunday: adding an ISO weekday to it gives a date with that weekday. */
 const REFERENCE_SUNDAY = '2023-12-31';
-const PATTERNS = {initial: 'EEEEE', short: 'EEE', full: 'EEEE'};
 
 export const weekdaysSchema = z.array(z.number()).min(1, {error: () => t('habits.daysRequired')});
 
-export function formatWeekday(weekday: number, length: keyof typeof PATTERNS): string {
-  return format(toDisplayDate(addDaysToDate(REFERENCE_SUNDAY, weekday)), PATTERNS[length]);
+export function formatWeekday(weekday: number, style: DateStyle): string {
+  return formatDate(addDaysToDate(REFERENCE_SUNDAY, weekday), style);
 }
 
 /** Spells a schedule's days: "Every day", "Weekdays", "Weekends" or "Mon, Wed, Fri". */
@@ -25,5 +24,5 @@ export function formatWeekdays(weekdays: readonly number[]): string {
   if (sortedWeekdays.join() === '6,7') {
     return t('habits.weekends');
   }
-  return sortedWeekdays.map(weekday => formatWeekday(weekday, 'short')).join(', ');
+  return sortedWeekdays.map(weekday => formatWeekday(weekday, 'shortWeekday')).join(', ');
 }

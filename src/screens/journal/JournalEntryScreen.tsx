@@ -1,5 +1,4 @@
 import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
@@ -10,7 +9,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {toDisplayDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {useDeleteEntry} from '../../hooks/journal/useDeleteEntry';
 import {useEntryContent} from '../../hooks/journal/useEntryContent';
 import {useHasJournalDraft} from '../../hooks/journal/useJournalDraft';
@@ -27,7 +26,6 @@ function EntryReader({id, entry}: {id: string; entry: JournalEntry}): ReactEleme
   const hasDraft = useHasJournalDraft(id);
   const deleteEntry = useDeleteEntry(id, entry);
   const openEditor = useOpenEditor();
-  const displayDate = toDisplayDate(entry.date);
 
   const deleteButton = (
     <IconButton
@@ -55,8 +53,8 @@ function EntryReader({id, entry}: {id: string; entry: JournalEntry}): ReactEleme
       <Card>
         <CardHeader
           {...ENTRY_ICONS[entry.type]}
-          title={format(displayDate, 'EEEE')}
-          subtitle={format(displayDate, 'MMMM d, yyyy')}
+          title={formatDate(entry.date, 'weekday')}
+          subtitle={formatDate(entry.date, 'longWithYear')}
         />
         {content.status === 'readable' ? (
           <AppText variant="reading" selectable>

@@ -1,6 +1,7 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createProfile} from '../../../test/factories';
+import {READ_ONLY_ROUTES} from '../../../test/fakeApi';
 import {createDailyEntries, createEntryChange} from '../../../test/journalEntries';
 import {renderApp, resumeApp} from '../../../test/renderApp';
 import {flushDeferredUpdates, openTab, pressButton} from '../../../test/userActions';
@@ -103,8 +104,7 @@ describe('entries', () => {
   });
 
   it('writes gratitude without an entitlement', async () => {
-    const expired = {source: 'trial', active: false, expiresAt: null, clubName: null, planId: null};
-    await openJournal({routes: {'GET /entitlements': () => expired}});
+    await openJournal({routes: READ_ONLY_ROUTES});
     await screen.findByText(/You can always read your journal/);
 
     await writeEntry('Pancakes', 'Gratitude');

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CardHeader} from '../../components/CardHeader';
-import {showToast} from '../../components/showToast';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {useServices} from '../../hooks/session/useServices';
 
 interface RecoveryCodeCardProps {
@@ -24,9 +24,7 @@ export function RecoveryCodeCard({
   const groups = code.split('-');
 
   function shareCode(): void {
-    sharing
-      .shareText(code)
-      .catch(() => showToast({message: t('errors.unexpected'), tone: 'error'}));
+    sharing.shareText(code).catch(showErrorToast);
   }
 
   return (

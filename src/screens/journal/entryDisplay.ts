@@ -1,7 +1,7 @@
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
 import type {IconName} from '../../components/Icon';
-import {countDaysBetween, toDisplayDate} from '../../domain/calendar';
+import {countDaysBetween} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import type {LocalDate} from '../../models/calendar';
 import type {JournalEntry} from '../../models/records';
 import type {FillName} from '../../theme/colors';
@@ -20,5 +20,5 @@ export function formatEntryDate(date: LocalDate, today: LocalDate): string {
     return t(ageInDays === 0 ? 'common.today' : 'common.yesterday');
   }
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(toDisplayDate(date), isThisYear ? 'EEE, MMM d' : 'MMM d, yyyy');
+  return formatDate(date, isThisYear ? 'shortWithWeekday' : 'shortWithYear');
 }

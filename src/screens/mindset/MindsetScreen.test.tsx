@@ -2,19 +2,10 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {createTestServices} from '../../../test/createTestServices';
 import {createAccount, createCheckIn, createProfile} from '../../../test/factories';
+import {READ_ONLY_ROUTES} from '../../../test/fakeApi';
 import {renderApp, resumeApp} from '../../../test/renderApp';
 import {openTab, pressButton} from '../../../test/userActions';
 import type {RecordChange} from '../../models/records';
-
-const EXPIRED_ROUTES = {
-  'GET /entitlements': () => ({
-    source: 'trial',
-    active: false,
-    expiresAt: null,
-    clubName: null,
-    planId: null,
-  }),
-};
 
 async function openMindset(options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp(options);
@@ -99,7 +90,7 @@ describe('box breathing', () => {
   });
 
   it('does not start without an entitlement', async () => {
-    const {services} = await openMindset({routes: EXPIRED_ROUTES});
+    const {services} = await openMindset({routes: READ_ONLY_ROUTES});
     await screen.findByText('Breathing and guided sessions need a membership.');
 
     await pressButton('Start breathing');
@@ -143,7 +134,7 @@ describe('support', () => {
   }));
 
   it('offers a call to 988 on Today without an entitlement', async () => {
-    await renderApp({records: lowDays, routes: EXPIRED_ROUTES});
+    await renderApp({records: lowDays, routes: READ_ONLY_ROUTES});
     jest.mocked(Linking.openURL).mockResolvedValue(true);
 
     await pressButton('Call 988');

@@ -2,14 +2,11 @@ import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-nati
 import {createAccount} from '../../../test/factories';
 import {type FakeApi, Refusal, refuseOtherRoutes} from '../../../test/fakeApi';
 import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import {openJournalKeyStore} from '../../store/journalKeyStore';
 
 const NEW_ACCOUNT = createAccount({role: null, displayName: '', profile: null});
 const ATHLETE_ROUTES = refuseOtherRoutes({'POST /account/athlete': () => createAccount()});
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function answerStep(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

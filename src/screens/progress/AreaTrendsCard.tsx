@@ -10,8 +10,8 @@ import {RATING_RANGE} from '../../domain/limits';
 import {useToday} from '../../hooks/clock/useClock';
 import {useRecords} from '../../hooks/records/useRecords';
 import {useTheme} from '../../theme/useTheme';
+import {useAreaNames} from '../shared/useAreaNames';
 import {DIRECTION_STYLES, getDirection} from './direction';
-import {useAreaNames} from './useAreaNames';
 
 function ChangeMark({change}: {change: number}): ReactElement {
   const {icon, color} = DIRECTION_STYLES[getDirection(change)];

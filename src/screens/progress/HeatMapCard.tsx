@@ -1,4 +1,3 @@
-import {format} from 'date-fns/format';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,8 +10,8 @@ import {
   getMonthStart,
   listDates,
   listWeekDates,
-  toDisplayDate,
 } from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {useDaySummaries, useScoringRange} from '../../hooks/progress/useScores';
 import type {LocalDate} from '../../models/calendar';
 import {HeatMapDay} from './HeatMapDay';
@@ -30,7 +29,7 @@ export function HeatMapCard({onPressDay}: {onPressDay: (date: LocalDate) => void
   return (
     <Card>
       <PeriodPager
-        title={format(toDisplayDate(monthStart), 'MMMM yyyy')}
+        title={formatDate(monthStart, 'month')}
         previous={{
           label: t('progress.calendar.previous'),
           isAvailable: monthStart > startDate,
@@ -46,7 +45,7 @@ export function HeatMapCard({onPressDay}: {onPressDay: (date: LocalDate) => void
         <View aria-hidden className="flex-row">
           {listWeekDates(monthStart).map(date => (
             <AppText key={date} variant="caption" tone="secondary" className="flex-1 text-center">
-              {format(toDisplayDate(date), 'EEEEE')}
+              {formatDate(date, 'weekdayInitial')}
             </AppText>
           ))}
         </View>

@@ -1,11 +1,10 @@
 import {clsx} from 'clsx';
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
-import {toDisplayDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {type DaySummary, formatScore} from '../../domain/score';
 import {useScoringRange} from '../../hooks/progress/useScores';
 import {useRecord} from '../../hooks/records/useRecords';
@@ -39,7 +38,7 @@ export function HeatMapDay({day, onPress}: {day: DaySummary; onPress: () => void
   const isInRange = startDate <= date && date <= today;
   const tone = level?.tone ?? (isInRange ? 'text' : 'secondary');
   const description = t(`common.trend.${state}`, {
-    date: format(toDisplayDate(date), 'EEEE, MMMM d'),
+    date: formatDate(date, 'longWithWeekday'),
     score: formatScore(score),
   });
 
@@ -68,7 +67,7 @@ export function HeatMapDay({day, onPress}: {day: DaySummary; onPress: () => void
           tone={tone}
           weight={isInRange ? 'semibold' : 'regular'}
           maxFontSizeMultiplier={1.2}>
-          {format(toDisplayDate(date), 'd')}
+          {formatDate(date, 'day')}
         </AppText>
         {state === 'away' && <Icon name="away" size={12} color="accent" isFilled />}
         {status && (

@@ -1,10 +1,9 @@
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {ScoreRing} from '../../components/ScoreRing';
-import {toDisplayDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import type {DaySummary} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
 
@@ -22,7 +21,7 @@ export function WeekStrip({days}: {days: readonly DaySummary[]}): ReactElement {
             variant="caption"
             tone={date === today ? 'text' : 'secondary'}
             weight={date === today ? 'bold' : 'regular'}>
-            {format(toDisplayDate(date), 'EEEEE')}
+            {formatDate(date, 'weekdayInitial')}
           </AppText>
           {state === 'away' ? (
             <View
@@ -33,7 +32,7 @@ export function WeekStrip({days}: {days: readonly DaySummary[]}): ReactElement {
           ) : (
             <ScoreRing score={score} size={ringSize}>
               <AppText variant="caption" weight="semibold">
-                {format(toDisplayDate(date), 'd')}
+                {formatDate(date, 'day')}
               </AppText>
             </ScoreRing>
           )}

@@ -3,13 +3,10 @@ import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createAccount, createFuelLog, createProfile, TODAY} from '../../../test/factories';
 import {createRoutineRecords, createTrainingRecords} from '../../../test/habitRecords';
 import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import {listDates} from '../../domain/calendar';
 
 const ALL_FIVES = {physical: 5, mental: 5, spiritual: 5, emotional: 5, future: 5};
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openProgress(options: Parameters<typeof renderApp>[0] = {}) {
   await renderApp(options);

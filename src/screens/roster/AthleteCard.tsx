@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +7,8 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/Pill';
 import {ScoreRing} from '../../components/ScoreRing';
-import {DAYS_PER_WEEK, toDisplayDate} from '../../domain/calendar';
+import {DAYS_PER_WEEK} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {getScoresByDate} from '../../domain/roster';
 import {formatScore} from '../../domain/score';
 import {useToday} from '../../hooks/clock/useClock';
@@ -36,7 +36,7 @@ function RecentDays({athlete}: {athlete: RosterAthlete}): ReactElement {
               tone={isToday ? 'text' : 'secondary'}
               weight={isToday ? 'semibold' : 'regular'}
               allowFontScaling={false}>
-              {format(toDisplayDate(date), 'EEEEE')}
+              {formatDate(date, 'weekdayInitial')}
             </AppText>
             <ScoreRing score={score} size={32}>
               <AppText variant="caption" weight="semibold" allowFontScaling={false}>

@@ -1,12 +1,8 @@
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
-import {countDaysBetween, toDisplayDate} from '../../domain/calendar';
+import {countDaysBetween} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import type {LocalDate} from '../../models/calendar';
 import type {OpenAlert, RosterAthlete} from '../../models/reports';
-
-export function formatShortDate(date: LocalDate): string {
-  return format(toDisplayDate(date), 'EEE, MMM d');
-}
 
 /**
  * Returns "today", or names `reportDate` when it is earlier: the report is from the cache, or the
@@ -15,14 +11,14 @@ export function formatShortDate(date: LocalDate): string {
 export function describeReportDay(reportDate: LocalDate, today: LocalDate): string {
   return reportDate >= today
     ? t('roster.day.today')
-    : t('roster.day.onDate', {date: formatShortDate(reportDate)});
+    : t('roster.day.onDate', {date: formatDate(reportDate, 'shortWithWeekday')});
 }
 
 export function describeAlert({date, missedDayCount}: OpenAlert, today: LocalDate): string {
   const isYesterday = countDaysBetween(date, today) === 1;
   return t(isYesterday ? 'roster.alert.throughYesterday' : 'roster.alert.throughDate', {
     count: missedDayCount,
-    date: formatShortDate(date),
+    date: formatDate(date, 'shortWithWeekday'),
   });
 }
 
@@ -36,7 +32,7 @@ export function describeCheckIn({summary, uploadsPaused}: RosterAthlete, today: 
     return t('roster.checkIn.done', {day});
   }
   if (summary.awayUntil) {
-    return t('roster.checkIn.away', {date: formatShortDate(summary.awayUntil)});
+    return t('roster.checkIn.away', {date: formatDate(summary.awayUntil, 'shortWithWeekday')});
   }
   return uploadsPaused ? t('roster.checkIn.paused') : t('roster.checkIn.pending', {day});
 }

@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {findAwayPeriod} from '../../domain/away';
+import {formatDate} from '../../domain/dateFormats';
 import {useToday} from '../../hooks/clock/useClock';
 import {useRecords} from '../../hooks/records/useRecords';
-import {formatShortDate} from './formatDates';
 
 export function AwayBanner(): ReactElement | null {
   const {t} = useTranslation();
@@ -18,7 +18,7 @@ export function AwayBanner(): ReactElement | null {
   return (
     <Banner
       icon="away"
-      title={t('seasons.away.banner.title', {date: formatShortDate(period.endDate)})}
+      title={t('seasons.away.banner.title', {date: formatDate(period.endDate, 'short')})}
       message={t('seasons.away.banner.message')}
       action={{
         label: t('seasons.away.banner.action'),

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import type {WeeklyReview} from '../../domain/weeklyReview';
-import {useAreaNames} from '../progress/useAreaNames';
+import {useAreaNames} from '../shared/useAreaNames';
 
 const AREA_RANKS = ['strongest', 'weakest'] as const;
 

@@ -2,9 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components/ListRow';
+import {formatDate} from '../../domain/dateFormats';
 import {useToday} from '../../hooks/clock/useClock';
 import {useAwayPeriods} from '../../hooks/seasons/useAwayPeriods';
-import {formatDateRange, formatShortDate} from './formatDates';
+import {formatDateRange} from './formatDates';
 
 export function TimeAwayRow(): ReactElement {
   const {t} = useTranslation();
@@ -17,7 +18,7 @@ export function TimeAwayRow(): ReactElement {
       return t('seasons.away.rowHint');
     }
     return period.startDate <= today
-      ? t('seasons.away.through', {date: formatShortDate(period.endDate)})
+      ? t('seasons.away.through', {date: formatDate(period.endDate, 'short')})
       : t('seasons.away.planned', {dates: formatDateRange(period)});
   }
 

@@ -1,11 +1,6 @@
-import {format} from 'date-fns/format';
 import {t} from 'i18next';
-import {toDisplayDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import type {LocalDate} from '../../models/calendar';
-
-export function formatShortDate(date: LocalDate): string {
-  return format(toDisplayDate(date), 'MMM d');
-}
 
 /** Returns "Jan 15 – Jan 21", or "Jan 15" for a single day. */
 export function formatDateRange({
@@ -15,8 +10,8 @@ export function formatDateRange({
   startDate: LocalDate;
   endDate: LocalDate;
 }): string {
-  const start = formatShortDate(startDate);
+  const start = formatDate(startDate, 'short');
   return startDate === endDate
     ? start
-    : t('seasons.dateRange', {start, end: formatShortDate(endDate)});
+    : t('seasons.dateRange', {start, end: formatDate(endDate, 'short')});
 }

@@ -4,15 +4,12 @@ import {createCheckInRecords} from '../../../test/checkInRecords';
 import {createTestServices} from '../../../test/createTestServices';
 import {TODAY} from '../../../test/factories';
 import {renderApp} from '../../../test/renderApp';
+import {pressButton} from '../../../test/userActions';
 import {listDates} from '../../domain/calendar';
 import type {DateTimePickerProps} from '../../models/picker';
 import type {RecordChange} from '../../models/records';
 
 const MONDAY_NOON = '2027-01-18T17:00:00.000Z';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 function createAwayChange(startDate: string, endDate: string): RecordChange {
   return {type: 'awayPeriods', id: 'trip', data: {startDate, endDate}};

@@ -3,11 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {IconTile} from '../../components/IconTile';
 import {SectionHeading} from '../../components/SectionHeading';
-import {showToast} from '../../components/showToast';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useAccount} from '../../hooks/account/useAccount';
 import {useUpdateAccount} from '../../hooks/account/useUpdateAccount';
-import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {NotificationsOffBanner} from '../reminders/NotificationsOffBanner';
 
 export function AlertSettings(): ReactElement {
@@ -16,10 +15,7 @@ export function AlertSettings(): ReactElement {
   const update = useUpdateAccount();
 
   function saveAlertEmails(alertEmailsEnabled: boolean): void {
-    update.mutate(
-      {alertEmailsEnabled},
-      {onError: error => showToast({message: getErrorMessage(error), tone: 'error'})},
-    );
+    update.mutate({alertEmailsEnabled}, {onError: error => showErrorToast(error)});
   }
 
   return (

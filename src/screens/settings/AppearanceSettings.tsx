@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionHeading} from '../../components/SectionHeading';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {showToast} from '../../components/showToast';
+import {showStorageErrorToast} from '../../hooks/errors/showErrorToast';
 import {useAppearance} from '../../hooks/preferences/useAppearance';
 import type {Appearance} from '../../theme/ThemeProvider';
 
@@ -18,11 +18,7 @@ export function AppearanceSettings(): ReactElement {
         label={t('settings.appearance.title')}
         options={APPEARANCES.map(value => ({value, label: t(`settings.appearance.${value}`)}))}
         value={appearance}
-        onChange={value =>
-          setAppearance(value).catch(() =>
-            showToast({message: t('errors.storageWrite'), tone: 'error'}),
-          )
-        }
+        onChange={value => setAppearance(value).catch(showStorageErrorToast)}
       />
     </>
   );

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
-import {showToast} from '../../components/showToast';
 import {useAccount} from '../../hooks/account/useAccount';
+import {showStorageErrorToast} from '../../hooks/errors/showErrorToast';
 import {useIsOnline} from '../../hooks/sync/useIsOnline';
 import {useHasFullHistory, useSyncStatus} from '../../hooks/sync/useSyncStatus';
 
@@ -34,7 +34,7 @@ export function SyncRow(): ReactElement {
   }
 
   function retrySync(): void {
-    retry().catch(() => showToast({message: t('errors.storageWrite'), tone: 'error'}));
+    retry().catch(showStorageErrorToast);
   }
 
   return (

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {showToast} from '../../components/showToast';
 import {useConfirm} from '../../components/useConfirm';
 import {useAccount} from '../../hooks/account/useAccount';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {useSignOut} from '../../hooks/session/useSignOut';
 import {useSyncStatus} from '../../hooks/sync/useSyncStatus';
 
@@ -27,7 +27,7 @@ export function useConfirmedSignOut(): () => Promise<void> {
       isDestructive: queuedCount > 0,
     });
     if (isConfirmed) {
-      await signOut().catch(() => showToast({message: t('errors.unexpected'), tone: 'error'}));
+      await signOut().catch(showErrorToast);
     }
   };
 }

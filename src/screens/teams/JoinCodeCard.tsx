@@ -5,8 +5,8 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Card} from '../../components/Card';
-import {showToast} from '../../components/showToast';
 import {useConfirm} from '../../components/useConfirm';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {useServices} from '../../hooks/session/useServices';
 import {useIsOnline} from '../../hooks/sync/useIsOnline';
 import {useRotateJoinCode} from '../../hooks/teams/useTeamActions';
@@ -25,9 +25,7 @@ export function JoinCodeCard({team}: {team: Team}): ReactElement {
   const code = formatJoinCode(team.joinCode);
 
   function shareCode(): void {
-    sharing
-      .shareText(t('teams.code.shareMessage', {name: team.name, code}))
-      .catch(() => showToast({message: t('errors.unexpected'), tone: 'error'}));
+    sharing.shareText(t('teams.code.shareMessage', {name: team.name, code})).catch(showErrorToast);
   }
 
   async function confirmRotation(): Promise<void> {

@@ -1,5 +1,4 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +7,7 @@ import {Banner} from '../../components/Banner';
 import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/Pill';
 import {Skeleton, SkeletonGroup} from '../../components/Skeleton';
-import {toDisplayDate} from '../../domain/calendar';
+import {formatDate} from '../../domain/dateFormats';
 import {useToday} from '../../hooks/clock/useClock';
 import type {DailyContent} from '../../models/content';
 
@@ -52,7 +51,7 @@ export function MorningReading({
       {date !== today && (
         <Pill
           icon="clock"
-          label={t('today.morningStart.earlier', {date: format(toDisplayDate(date), 'MMMM d')})}
+          label={t('today.morningStart.earlier', {date: formatDate(date, 'long')})}
         />
       )}
       <View className="gap-2">

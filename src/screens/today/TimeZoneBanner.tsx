@@ -1,17 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
-import {showToast} from '../../components/showToast';
+import {describeTimeZone} from '../../domain/timeZones';
 import {useProfile} from '../../hooks/account/useAccount';
 import {useUpdateAccount} from '../../hooks/account/useUpdateAccount';
-import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
+import {showErrorToast} from '../../hooks/errors/showErrorToast';
 import {useStoredValue} from '../../hooks/preferences/useStoredValue';
 import {useDifferentTimeZone} from '../../hooks/today/useDifferentTimeZone';
-
-/** Returns "Los Angeles" for America/Los_Angeles. */
-function getCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
 
 export function TimeZoneBanner(): ReactElement | null {
   const {t} = useTranslation();
@@ -24,21 +19,18 @@ export function TimeZoneBanner(): ReactElement | null {
   }
 
   function switchTimeZone(timezone: string): void {
-    accountUpdate.mutate(
-      {timezone},
-      {onError: error => showToast({message: getErrorMessage(error), tone: 'error'})},
-    );
+    accountUpdate.mutate({timezone}, {onError: error => showErrorToast(error)});
   }
 
   return (
     <Banner
       icon="globe"
       title={t('today.timeZone.title')}
-      message={t('today.timeZone.message', {city: getCityName(profileTimeZone)})}
+      message={t('today.timeZone.message', {city: describeTimeZone(profileTimeZone).city})}
       action={{
         label: accountUpdate.isPending
           ? t('today.timeZone.switching')
-          : t('today.timeZone.switch', {city: getCityName(phoneTimeZone)}),
+          : t('today.timeZone.switch', {city: describeTimeZone(phoneTimeZone).city}),
         onPress: () => switchTimeZone(phoneTimeZone),
       }}
       onDismiss={() => dismissTimeZone(phoneTimeZone)}

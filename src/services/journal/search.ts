@@ -1,3 +1,4 @@
+import {foldText} from '../../domain/input';
 import type {Identified, JournalEntry} from '../../models/records';
 import {decryptEntry, type JournalKeys} from './entries';
 
@@ -15,11 +16,7 @@ const MAX_BATCH_LENGTH = 12_000;
 
 /** Removes differences of case, accents and typographic apostrophes. */
 function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]/g, '')
-    .replace(/[\u2018\u2019]/g, "'");
+  return foldText(text).replace(/[\u2018\u2019]/g, "'");
 }
 
 function yieldToEventLoop(): Promise<void> {

@@ -10,7 +10,7 @@ import {useToday} from '../../../hooks/clock/useClock';
 import {useRecord} from '../../../hooks/records/useRecords';
 import type {LocalDate} from '../../../models/calendar';
 import {type Area, AREAS, type CheckIn} from '../../../models/records';
-import {useAreaNames} from '../useAreaNames';
+import {useAreaNames} from '../../shared/useAreaNames';
 import {PointsCard} from './PointsCard';
 
 function AreaRating({area, checkIn}: {area: Area; checkIn: CheckIn}): ReactElement {

@@ -1,5 +1,4 @@
 import type {StaticScreenProps} from '@react-navigation/native';
-import {format} from 'date-fns/format';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,7 +7,8 @@ import {Card} from '../../../components/Card';
 import {DayStatusPill} from '../../../components/DayStatusPill';
 import {Screen} from '../../../components/Screen';
 import {ScreenHeader} from '../../../components/ScreenHeader';
-import {addDaysToDate, toDisplayDate} from '../../../domain/calendar';
+import {addDaysToDate} from '../../../domain/calendar';
+import {formatDate} from '../../../domain/dateFormats';
 import {formatScore} from '../../../domain/score';
 import {useDailyScore, useDaySummaries, useScoringRange} from '../../../hooks/progress/useScores';
 import {useRecord} from '../../../hooks/records/useRecords';
@@ -29,7 +29,7 @@ export function DayDetailScreen({route}: StaticScreenProps<{date: LocalDate}>): 
 
   const pager = (
     <PeriodPager
-      title={isToday ? t('common.today') : format(toDisplayDate(date), 'EEE, MMM d, yyyy')}
+      title={isToday ? t('common.today') : formatDate(date, 'shortWithWeekdayAndYear')}
       previous={{
         label: t('progress.day.previous'),
         isAvailable: date > startDate,
