@@ -5,6 +5,7 @@ import type {AthleteDetail, RosterAthlete} from '../src/models/reports';
 import type {Team} from '../src/models/teams';
 import {createAccount, createEntitlement, NOW, TODAY} from './factories';
 import type {FakeRoutes} from './fakeApi';
+import {createFamily} from './familyFactories';
 
 export function createAdultAccount(role: 'parent' | 'coach'): Account {
   return createAccount({role, displayName: 'Dana R', profile: null});
@@ -82,6 +83,7 @@ export function createAdultRoutes(
     'GET /account': () => account,
     'GET /entitlements': () => createEntitlement(),
     'GET /athletes': () => ({athletes}),
+    'GET /children': () => ({children: []}),
     'GET /teams': () => ({teams}),
     'GET /notices': () => ({notices: []}),
     'PUT /device': () => null,
@@ -89,6 +91,7 @@ export function createAdultRoutes(
   for (const athlete of athletes) {
     routes[`GET /athletes/${athlete.athleteId}`] = () => createAthleteDetail(athlete);
     routes[`GET /athletes/${athlete.athleteId}/notes`] = () => ({notes: [], nextCursor: null});
+    routes[`GET /athletes/${athlete.athleteId}/family`] = () => createFamily(athlete);
   }
   return routes;
 }

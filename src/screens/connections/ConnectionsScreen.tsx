@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {SectionHeading} from '../../components/SectionHeading';
 import {Skeleton} from '../../components/Skeleton';
 import {canLinkAdults} from '../../domain/levels';
 import {useAccount, useProfile} from '../../hooks/account/useAccount';
@@ -75,6 +76,7 @@ export function ConnectionsScreen(): ReactElement {
           }}
         />
       )}
+      {canLink && <SectionHeading title={t('connections.moreHeading')} />}
       <Card spacing="rows">
         <ListRow
           icon="note"
