@@ -32,6 +32,8 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const {isFocused, handleFocus, handleBlur} = useInputFocus();
   const activeIndex = Math.min(value.length, length - 1);
+  // Eight full-size boxes do not fit a 320-point screen.
+  const isDense = length > 6;
 
   function changeCode(text: string): void {
     const characters = normalizeCode(text).replace(IGNORED_CHARACTERS[mode], '');
@@ -48,18 +50,19 @@ export function CodeInput({
   return (
     <Field {...fieldProps}>
       <View className={clsx(isDisabled && 'opacity-60')}>
-        <View aria-hidden className="flex-row gap-2">
+        <View aria-hidden className={clsx('flex-row', isDense ? 'gap-1' : 'gap-2')}>
           {Array.from({length}, (_item, index) => {
             const isActive = isFocused && index === activeIndex;
             return (
               <View
                 key={index}
                 className={clsx(
-                  'min-h-14 flex-1 items-center justify-center rounded-2xl bg-card',
+                  'min-h-14 flex-1 items-center justify-center bg-card',
+                  isDense ? 'rounded-xl' : 'rounded-2xl',
                   isActive ? 'border-2' : 'border',
                   getFieldBorderClass(Boolean(fieldProps.error), isActive),
                 )}>
-                <AppText variant="title">{value[index]}</AppText>
+                <AppText variant={isDense ? 'subtitle' : 'title'}>{value[index]}</AppText>
               </View>
             );
           })}
