@@ -2,6 +2,8 @@ import {createRetryingTask, type RetryingTask} from './retryingTask';
 
 /** Spreads the reconnections that follow a server restart. */
 const RECONNECT_WINDOW_MS = 3_000;
+/** Two missed heartbeats mean that the socket is half-open, as after a change of network. */
+const SILENCE_TIMEOUT_MS = 60_000;
 
 /** `ready` opens each connection. Any other topic names the data that changed. */
 export type Topic =
@@ -21,28 +23,40 @@ interface LiveEventOptions {
  */
 export function createLiveEventTask(options: LiveEventOptions): RetryingTask {
   const {apiUrl, token, signal, onEvent, onDisconnect} = options;
-  let socket: WebSocket | null = null;
+  let closeSocket: (() => void) | null = null;
 
   /** Resolves when the server has accepted the token, and rejects when the socket closes first. */
   function connect(): Promise<void> {
     return new Promise((resolve, reject) => {
-      const opening = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
-      socket = opening;
-      opening.onopen = () => opening.send(JSON.stringify({token}));
-      opening.onmessage = message => {
-        resolve();
-        onEvent(JSON.parse(message.data).topic);
-      };
-      opening.onclose = event => {
-        socket = null;
-        reject(new Error(`The event socket closed with code ${event.code}.`));
+      const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
+      let silenceTimer = setTimeout(close, SILENCE_TIMEOUT_MS);
+
+      // Does not wait for the close event, which a half-open socket may never fire.
+      function close(): void {
+        closeSocket = null;
+        clearTimeout(silenceTimer);
+        socket.onopen = socket.onmessage = socket.onerror = socket.onclose = null;
+        socket.close();
+        reject(new Error('The event socket closed before the server accepted the token.'));
         onDisconnect();
         task.request(RECONNECT_WINDOW_MS * Math.random());
+      }
+
+      closeSocket = socket.onerror = socket.onclose = close;
+      socket.onopen = () => socket.send(JSON.stringify({token}));
+      socket.onmessage = message => {
+        clearTimeout(silenceTimer);
+        silenceTimer = setTimeout(close, SILENCE_TIMEOUT_MS);
+        resolve();
+        const {topic} = JSON.parse(message.data);
+        if (topic !== 'heartbeat') {
+          onEvent(topic);
+        }
       };
     });
   }
 
-  const task = createRetryingTask(async () => (socket ? undefined : connect()), signal);
-  signal.addEventListener('abort', () => socket?.close());
+  const task = createRetryingTask(async () => (closeSocket ? undefined : connect()), signal);
+  signal.addEventListener('abort', () => closeSocket?.());
   return task;
 }

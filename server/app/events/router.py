@@ -16,6 +16,8 @@ from app.schemas import Schema, TextLimit
 router = APIRouter()
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
+# A phone cannot see WebSocket pings, so it needs messages to detect a half-open socket.
+HEARTBEAT_INTERVAL_SECONDS = 25
 UNAUTHENTICATED_CLOSE_CODE = 4401
 # Closes a socket for a reason other than its token, which tells the phone to reconnect.
 RETRY_CLOSE_CODE = status.WS_1013_TRY_AGAIN_LATER
@@ -44,6 +46,7 @@ async def _serve_socket(websocket: WebSocket, context: AppContext) -> None:
 
     tasks = [
         asyncio.create_task(_forward_events(websocket, context, caller, token)),
+        asyncio.create_task(_send_heartbeats(websocket)),
         asyncio.create_task(_wait_for_disconnect(websocket)),
     ]
     try:
@@ -69,6 +72,12 @@ async def _forward_events(
             for topic in sorted(topics - {Topic.SESSIONS}):
                 await websocket.send_json({"topic": topic})
     raise ConnectionResetError("the event listener lost its database connection")
+
+
+async def _send_heartbeats(websocket: WebSocket) -> None:
+    while True:
+        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+        await websocket.send_json({"topic": "heartbeat"})
 
 
 async def _wait_for_disconnect(websocket: WebSocket) -> None:

@@ -74,6 +74,15 @@ def test_silent_socket_is_closed_without_signing_the_phone_out(client, monkeypat
         assert receive_close_code(socket) == 1013
 
 
+def test_idle_socket_receives_heartbeats(client, athlete, monkeypatch):
+    monkeypatch.setattr("app.events.router.HEARTBEAT_INTERVAL_SECONDS", 0.01)
+
+    with client.websocket_connect("/events") as socket:
+        socket.send_json({"token": athlete.token})
+
+        assert {"topic": "heartbeat"} in [socket.receive_json(), socket.receive_json()]
+
+
 def test_sign_out_closes_only_that_sessions_socket(users, athlete, run_in_transaction):
     other_phone = users.sign_in(athlete.email)
     with athlete.open_events() as socket, other_phone.open_events() as other_socket:
