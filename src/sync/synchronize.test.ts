@@ -1,5 +1,5 @@
 import {createTestServices} from '../../test/createTestServices';
-import {createCheckIn, NOW, TODAY} from '../../test/factories';
+import {createCheckIn, createFuelLog, NOW, TODAY} from '../../test/factories';
 import {type FakeRoutes, installFakeApi, Refusal} from '../../test/fakeApi';
 import {acceptWrite, createSyncRoutes, createSyncState} from '../../test/fakeSyncRoutes';
 import {createApiClient} from '../services/api/client';
@@ -24,6 +24,7 @@ async function createPhone(routes: FakeRoutes = {}) {
   return {
     api,
     context,
+    storage,
     saveCheckIn: (checkIn = createCheckIn()) =>
       recordStore
         .getState()
@@ -140,4 +141,28 @@ it('downloads badges before the records that earn them', async () => {
 
   const routes = phone.api.requests.map(request => request.route);
   expect(routes.slice(1, 3)).toEqual(['GET /records/badges', 'GET /records/checkIns']);
+});
+
+it('uploads the whole queue although storage is full', async () => {
+  const phone = await createPhone();
+  await phone.saveCheckIn();
+  const {write} = phone.context.recordStore.getState();
+  await write(() => [{type: 'fuelLogs', id: TODAY, data: createFuelLog()}], 1000);
+  phone.storage.isFull = true;
+
+  await expect(synchronize(phone.context)).rejects.toThrow('The storage is full.');
+
+  expect(phone.api.requests.map(({route}) => route)).toEqual([
+    'GET /sync/state',
+    'PUT /records/checkIns',
+    'PUT /records/fuelLogs',
+  ]);
+});
+
+it('keeps its clock correction when a proxy answers with an HTML page', async () => {
+  const phone = await createPhone({'GET /sync/state': () => '<html>Back soon</html>'});
+
+  await expect(synchronize(phone.context)).rejects.toMatchObject({code: 'unreachable'});
+
+  expect(getCorrectedTime(phone.context)).toBe(Date.parse(NOW));
 });

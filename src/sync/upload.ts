@@ -31,16 +31,24 @@ function acknowledgeWrite(tables: Tables, type: RecordType, result: WriteResult)
   return [{type, id: result.id, record}];
 }
 
-/** Uploads the queue, items before their logs, and adopts what the server then holds. */
+/**
+ * Uploads the queue, items before their logs, and adopts what the server then holds. A storage
+ * failure rejects only after the last batch, so that a full phone still uploads everything.
+ */
 export async function uploadQueue({apiClient, recordStore}: SyncContext): Promise<void> {
+  const storageErrors: unknown[] = [];
   for (const type of RECORD_TYPES) {
     const writes = listWrites(recordStore.getState().tables, type);
     for (let offset = 0; offset < writes.length; offset += BATCH_SIZE) {
       const results = await putRecords(apiClient, type, writes.slice(offset, offset + BATCH_SIZE));
       await recordStore
         .getState()
-        .commit(tables => results.flatMap(result => acknowledgeWrite(tables, type, result)));
+        .commit(tables => results.flatMap(result => acknowledgeWrite(tables, type, result)))
+        .catch(error => storageErrors.push(error));
     }
+  }
+  if (storageErrors.length > 0) {
+    throw storageErrors[0];
   }
 }
 

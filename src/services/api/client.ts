@@ -48,6 +48,9 @@ export function createApiClient(options: ApiClientOptions): AxiosInstance {
     baseURL: apiUrl,
     timeout: TIMEOUT_MS,
     signal,
+    // A proxy's HTML page with status 200 must fail instead of being read as data.
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
     headers: token ? {Authorization: `Bearer ${token}`} : {},
   });
   client.interceptors.response.use(
