@@ -32,7 +32,9 @@ async function readSession({storage, keystore}: SessionServices): Promise<Sessio
   if (!account) {
     return null;
   }
-  const stored: StoredToken | null = JSON.parse((await keystore.getSecret(TOKEN_NAME)) ?? 'null');
+  // A damaged keystore entry fails on every start. Signing in again replaces it and keeps the data.
+  const json = await keystore.getSecret(TOKEN_NAME).catch(() => null);
+  const stored: StoredToken | null = JSON.parse(json ?? 'null');
   return stored?.userId === account.id ? {token: stored.token, account} : null;
 }
 

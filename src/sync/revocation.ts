@@ -24,15 +24,19 @@ export function queueRevocation(services: RevocationServices, token: string): Pr
   return updateTokens(services, tokens => [...tokens, token]);
 }
 
+/** Resolves to whether the server now refuses `token`. */
+export function revokeToken({apiUrl}: RevocationServices, token: string): Promise<boolean> {
+  return revokeSession(createApiClient({apiUrl, token})).then(
+    () => true,
+    error => hasErrorCode(error, 'unauthenticated'),
+  );
+}
+
 /** Revokes each remembered token. One that the server could not be told about stays remembered. */
 export async function sendRevocations(services: RevocationServices): Promise<void> {
   const tokens: string[] = JSON.parse((await services.keystore.getSecret(SECRET_NAME)) ?? '[]');
   for (const token of tokens) {
-    const isRevoked = await revokeSession(createApiClient({apiUrl: services.apiUrl, token})).then(
-      () => true,
-      error => hasErrorCode(error, 'unauthenticated'),
-    );
-    if (isRevoked) {
+    if (await revokeToken(services, token)) {
       await updateTokens(services, remaining => remaining.filter(other => other !== token));
     }
   }

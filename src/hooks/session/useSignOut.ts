@@ -1,4 +1,4 @@
-import {queueRevocation, sendRevocations} from '../../sync/revocation';
+import {queueRevocation, revokeToken, sendRevocations} from '../../sync/revocation';
 import {useServices} from './useServices';
 import {useSessionStore} from './useSessionStore';
 
@@ -10,7 +10,10 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     const {session, end} = sessionStore.getState();
     if (session) {
-      await queueRevocation(services, session.token);
+      // A failing keystore must not keep the user signed in. The token then gets one attempt.
+      await queueRevocation(services, session.token).catch(() => {
+        void revokeToken(services, session.token);
+      });
       await end();
       sendRevocations(services).catch(console.warn);
     }
