@@ -1,5 +1,8 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
+import psycopg
 import pytest
 from sqlalchemy import select, text
 
@@ -15,6 +18,7 @@ from tests.link_factories import (
     send_note,
     stop_notes,
 )
+from tests.record_factories import build_write
 from tests.support import NOW, NOW_MS, get_error
 
 # The tables that hold nothing about any one user. Every other table must be filled below.
@@ -121,3 +125,28 @@ def test_deletion_signs_out_every_phone(users, athlete):
     athlete.delete("/account")
 
     assert get_error(other_phone.get("/sync/state")) == (401, "unauthenticated")
+
+
+def wait_for_blocked_sessions(db, expected_count):
+    statement = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    for _ in range(1000):
+        if db.scalar(statement) == expected_count:
+            return
+        time.sleep(0.01)
+    pytest.fail(f"Expected {expected_count} sessions to wait for a lock.")
+
+
+def test_deletion_waits_for_an_upload_in_progress(athlete, db, database_url):
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
+        # Pauses the upload just before it inserts its row.
+        connection.execute("LOCK TABLE goals IN SHARE MODE")
+        body = {"records": [build_write("goals")]}
+        upload = executor.submit(athlete.put, "/records/goals", json=body)
+        wait_for_blocked_sessions(db, 1)
+        deletion = executor.submit(athlete.delete, "/account")
+        wait_for_blocked_sessions(db, 2)
+
+    assert (upload.result().status_code, deletion.result().status_code) == (200, 204)
