@@ -24,6 +24,8 @@ from app.codes import normalize_code
 # Far from the limits of `datetime`, so that date arithmetic on input cannot overflow.
 MIN_YEAR = 1900
 MAX_YEAR = 2200
+MIN_INSTANT = datetime(MIN_YEAR, 1, 1, tzinfo=UTC)
+MAX_INSTANT = datetime(MAX_YEAR, 12, 31, 23, 59, 59, tzinfo=UTC)
 
 
 class Schema(BaseModel):
@@ -82,6 +84,13 @@ def _normalize_email(email: str) -> str:
     return validate_email(email.lower())[1]
 
 
+def _check_instant(instant: datetime) -> datetime:
+    # Compared as an instant: the same value is validated again, in another offset, when it is read.
+    if not MIN_INSTANT <= instant <= MAX_INSTANT:
+        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR} in UTC")
+    return instant
+
+
 def _format_instant(instant: datetime) -> str:
     # The format of JavaScript's toISOString(), so that a phone reads back what it wrote.
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
@@ -91,7 +100,7 @@ LocalDate = Annotated[date, BeforeValidator(_require_iso_date), AfterValidator(_
 Instant = Annotated[
     AwareDatetime,
     BeforeValidator(_require_iso_date),
-    AfterValidator(_check_year),
+    AfterValidator(_check_instant),
     PlainSerializer(_format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

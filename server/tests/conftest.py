@@ -22,6 +22,7 @@ from tests.factories import UserFactory
 from tests.link_factories import link_athlete
 from tests.smtp_listener import SmtpListener
 from tests.support import NOW, FrozenClock
+from tests.world import create_world
 
 
 @pytest.fixture(scope="session")
@@ -172,6 +173,11 @@ def run_alert_job(run_job):
         run_job(send_alerts)
 
     return store_and_send_alerts
+
+
+@pytest.fixture
+def world(parent, coach, clock, run_alert_job):
+    return create_world(parent, coach, clock, run_alert_job)
 
 
 @pytest.fixture
