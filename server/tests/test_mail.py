@@ -1,4 +1,5 @@
 import asyncio
+import subprocess
 from base64 import b64decode
 
 import pytest
@@ -21,6 +22,18 @@ def send_mail(smtp_listener):
         asyncio.run(mailer.send_mail(Mail(to, subject, text)))
 
     return send_to_listener
+
+
+@pytest.fixture
+def certificate_path(smtp_listener, tmp_path):
+    """Give the listener a self-signed certificate for 127.0.0.1."""
+    command = (
+        "openssl req -x509 -nodes -newkey rsa:2048 -keyout key.pem -out certificate.pem "
+        "-subj /CN=localhost -addext subjectAltName=IP:127.0.0.1"
+    )
+    subprocess.run(command.split(), cwd=tmp_path, check=True, capture_output=True)
+    smtp_listener.ssl_context.load_cert_chain(tmp_path / "certificate.pem", tmp_path / "key.pem")
+    return tmp_path / "certificate.pem"
 
 
 def test_mail_arrives_with_its_text_intact(send_mail, smtp_listener):
@@ -57,6 +70,27 @@ def test_mailer_authenticates_when_it_has_a_username(send_mail, smtp_listener):
     send_mail(smtp_username="fivefold", smtp_password="secret")
 
     assert [b64decode(value) for value in smtp_listener.credentials] == [b"\0fivefold\0secret"]
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_mail_arrives_over_tls(send_mail, smtp_listener, certificate_path, monkeypatch, security):
+    smtp_listener.security = security
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+
+    send_mail(smtp_security=security, smtp_username="fivefold")
+
+    assert (len(smtp_listener.credentials), len(smtp_listener.messages)) == (1, 1)
+
+
+@pytest.mark.usefixtures("certificate_path")
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_untrusted_certificate_is_refused(send_mail, smtp_listener, security):
+    smtp_listener.security = security
+
+    with pytest.raises(DeliveryError, match=r"^SSLCertVerificationError$"):
+        send_mail(smtp_security=security, smtp_username="fivefold")
+
+    assert smtp_listener.credentials == []
 
 
 def test_starttls_never_falls_back_to_plain_text(send_mail, smtp_listener):
