@@ -28,7 +28,7 @@ module.exports = {
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
-      excludedFiles: ['*.test.ts', '*.test.tsx', '*.spec.ts', '*.capture.ts'],
+      excludedFiles: ['*.test.ts', '*.test.tsx', '*.spec.ts', '*.fault.ts', '*.capture.ts'],
       rules: {
         '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
         '@typescript-eslint/no-explicit-any': 'error',

@@ -5,7 +5,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {AxiosInstance} from 'axios';
 import {createApiClient} from '../../src/services/api/client';
 
-const RUN_PYTHON = path.resolve(__dirname, '../../scripts/run-python.sh');
+export const RUN_PYTHON = path.resolve(__dirname, '../../scripts/run-python.sh');
 const POLL_INTERVAL_MS = 200;
 
 export interface DevServer {
@@ -15,21 +15,30 @@ export interface DevServer {
   client: AxiosInstance;
   /** Returns everything that the server has printed so far. */
   getLog(): string;
-  stop(): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the server's dev entry on a new, empty database of its own. */
-export async function startDevServer(port: number, {hasDemoData = false} = {}): Promise<DevServer> {
+interface DevServerOptions {
+  hasDemoData?: boolean;
+  /** A database to use as it is. */
+  databaseUrl?: string;
+}
+
+/** Starts the server's dev entry, by default on a new, empty database of its own. */
+export async function startDevServer(
+  port: number,
+  {hasDemoData = false, databaseUrl}: DevServerOptions = {},
+): Promise<DevServer> {
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `fivefold_e2e_${port}`;
-  const options = ['--port', String(port), '--database', databaseName, '--reset'];
-  const child = spawn('bash', [
-    RUN_PYTHON,
-    '-m',
-    'dev',
-    ...options,
+  const options = [
+    '--port',
+    String(port),
+    ...(databaseUrl ? [] : ['--database', databaseName, '--reset']),
     ...(hasDemoData ? [] : ['--no-demo']),
-  ]);
+  ];
+  const env = {...process.env, DATABASE_URL: databaseUrl ?? process.env.DATABASE_URL};
+  const child = spawn('bash', [RUN_PYTHON, '-m', 'dev', ...options], {env});
   const exited = once(child, 'exit');
   let log = '';
   for (const stream of [child.stdout, child.stderr]) {
@@ -50,8 +59,8 @@ export async function startDevServer(port: number, {hasDemoData = false} = {}): 
     databaseName,
     client,
     getLog: () => log,
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exited;
     },
   };

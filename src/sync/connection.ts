@@ -21,7 +21,7 @@ export interface Connection {
 }
 
 interface ConnectionOptions {
-  services: Services;
+  services: Pick<Services, 'apiUrl' | 'network'>;
   token: string;
   signal: AbortSignal;
   syncContext: SyncContext;

@@ -26,9 +26,14 @@ export interface UserScope extends SyncContext {
   connection: Connection;
 }
 
+export type ScopeServices = Pick<
+  Services,
+  'apiUrl' | 'clock' | 'storage' | 'keystore' | 'network' | 'createBillingService'
+>;
+
 /** Loads the user's data from the phone. Aborting `signal` ends all of the scope's network work. */
 export async function openUserScope(
-  services: Services,
+  services: ScopeServices,
   sessionStore: SessionStore,
   {token, account}: Session,
   signal: AbortSignal,
