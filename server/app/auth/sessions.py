@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -55,14 +56,21 @@ async def start_session(
     return SignInResponse(token=token, account=await get_account(db, user_id=user_id))
 
 
-async def authenticate_token(db: AsyncSession, *, token: str, secret_key: SecretStr) -> Caller:
+# The result never changes for a token. Whether its session still exists is checked every time.
+@lru_cache(maxsize=10_000)
+def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
     try:
         claims = jwt.decode(
             token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED) from error
-    row = (await db.execute(_SELECT_CALLER, {"session_id": UUID(claims["sid"])})).first()
+    return UUID(claims["sid"])
+
+
+async def authenticate_token(db: AsyncSession, *, token: str, secret_key: SecretStr) -> Caller:
+    session_id = _decode_session_id(token, secret_key)
+    row = (await db.execute(_SELECT_CALLER, {"session_id": session_id})).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED)
     return Caller(*row)

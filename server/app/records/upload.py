@@ -15,7 +15,7 @@ from app.records.models.base import UuidRecordRow
 from app.records.models.sync import ClampedMutation
 from app.records.schemas.sync import RecordWrite, WriteResult
 from app.records.service import convert_to_epoch_ms
-from app.records.side_effects import handle_records_stored
+from app.records.side_effects import complete_upload
 from app.records.spec import RecordSpec
 
 Row = Mapping[Any, Any]
@@ -136,17 +136,16 @@ async def _apply_writes(
         await db.execute(insert(ClampedMutation).on_conflict_do_nothing(), clamped_mutations)
     if changed_rows:
         await db.execute(statements.build_upsert(spec), list(changed_rows.values()))
-        await db.execute(
-            statements.UPDATE_COUNTER,
-            {
-                "owner_id": athlete_id,
+        await complete_upload(
+            db,
+            spec=spec,
+            athlete_id=athlete_id,
+            rows=list(changed_rows.values()),
+            counter_values={
                 "version": version,
                 "type_versions": {**counter.type_versions, spec.record_type: version},
                 "last_synced_at": now,
             },
-        )
-        await handle_records_stored(
-            db, spec=spec, athlete_id=athlete_id, rows=list(changed_rows.values()), now=now
         )
     return rows
 
