@@ -59,6 +59,8 @@ describe('date arithmetic', () => {
     ['2027-03-13', 2, '2027-03-15'],
     ['2028-02-28', 1, '2028-02-29'],
     ['2027-01-01', -1, '2026-12-31'],
+    ['2027-01-10', -1, '2027-01-09'],
+    ['2027-02-01', 27, '2027-02-28'],
   ])('adds to %s %d days', (date, dayCount, expected) => {
     expect(addDaysToDate(date, dayCount)).toBe(expected);
   });

@@ -6,6 +6,7 @@ export const ALL_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 /** The local time at which missed-day alerts go out and yesterday closes to editing. */
 export const YESTERDAY_CLOSING_TIME: LocalTime = '10:00';
 
+const DAYS_IN_SHORTEST_MONTH = 28;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 const FORMAT_OPTIONS = {
   date: {year: 'numeric', month: '2-digit', day: '2-digit'},
@@ -63,6 +64,11 @@ function toUtcMidnight(date: LocalDate): Date {
 }
 
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  // Streaks step through years of dates, and most steps stay within a month and need no Date.
+  const day = Number(date.slice(8)) + dayCount;
+  if (day >= 1 && day <= DAYS_IN_SHORTEST_MONTH) {
+    return date.slice(0, 8) + String(day).padStart(2, '0');
+  }
   const timestamp = toUtcMidnight(date).getTime() + dayCount * MILLISECONDS_PER_DAY;
   return new Date(timestamp).toISOString().slice(0, 10);
 }
