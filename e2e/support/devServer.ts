@@ -22,12 +22,14 @@ interface DevServerOptions {
   hasDemoData?: boolean;
   /** A database to use as it is. */
   databaseUrl?: string;
+  /** The Python module to run. Another one must take the dev entry's options. */
+  moduleName?: string;
 }
 
 /** Starts the server's dev entry, by default on a new, empty database of its own. */
 export async function startDevServer(
   port: number,
-  {hasDemoData = false, databaseUrl}: DevServerOptions = {},
+  {hasDemoData = false, databaseUrl, moduleName = 'dev'}: DevServerOptions = {},
 ): Promise<DevServer> {
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `fivefold_e2e_${port}`;
@@ -38,7 +40,7 @@ export async function startDevServer(
     ...(hasDemoData ? [] : ['--no-demo']),
   ];
   const env = {...process.env, DATABASE_URL: databaseUrl ?? process.env.DATABASE_URL};
-  const child = spawn('bash', [RUN_PYTHON, '-m', 'dev', ...options], {env});
+  const child = spawn('bash', [RUN_PYTHON, '-m', moduleName, ...options], {env});
   const exited = once(child, 'exit');
   let log = '';
   for (const stream of [child.stdout, child.stderr]) {
