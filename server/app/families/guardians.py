@@ -19,6 +19,7 @@ from app.families.schemas import ChildEmailConfirmation, NewChild
 from app.families.service import Child, get_other_link
 from app.links.access import lock_adult
 from app.links.invites import delete_invites
+from app.links.models import Link
 from app.links.service import create_link, publish_link_change
 from app.rate_limits.service import RateLimit, count_attempt
 from app.scoring.calendar import get_local_date
@@ -26,13 +27,31 @@ from app.scoring.calendar import get_local_date
 CHILDREN_PER_PARENT = RateLimit("children_per_parent", 20, timedelta(days=1))
 
 
+async def _find_same_child(db: AsyncSession, *, parent_id: UUID, details: NewChild) -> Child | None:
+    statement = (
+        select(User, Athlete, Link)
+        .join(Athlete, Athlete.user_id == User.id)
+        .join(Link, Link.athlete_id == User.id)
+        .where(Link.adult_id == parent_id, Link.is_guardian, User.email.is_(None))
+        .where(User.display_name == details.display_name, Athlete.birth_year == details.birth_year)
+    )
+    row = (await db.execute(statement)).first()
+    return Child(*row) if row else None
+
+
 async def create_child(
     db: AsyncSession, *, parent_id: UUID, details: NewChild, now: datetime
 ) -> Child:
-    """Registers no journal key: the child's own phone makes it."""
+    """Create the account, or return the parent's child of the same name and birth year.
+
+    A retry after a lost response thus makes no second account. No journal key is registered: the
+    child's own phone makes it.
+    """
     current_year = get_local_date(now, details.timezone).year
     check_birth_year(details.birth_year, current_year=current_year, max_age=ADULT_AGE)
     await lock_adult(db, parent_id)
+    if same_child := await _find_same_child(db, parent_id=parent_id, details=details):
+        return same_child
     await count_attempt(db, CHILDREN_PER_PARENT, key=parent_id, now=now)
 
     user = User(email=None, created_at=now)

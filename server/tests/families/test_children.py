@@ -69,6 +69,22 @@ def test_refused_child_is_not_created(parent, overrides, expected):
     assert list_children(parent) == []
 
 
+def test_retried_request_adds_one_child(parent):
+    parent.post("/children", json=build_child())
+
+    response = parent.post("/children", json=build_child())
+
+    assert response.status_code == 200
+    assert len(list_children(parent)) == 1
+
+
+def test_twins_get_an_account_each(parent):
+    parent.post("/children", json=build_child(displayName="Leo"))
+    parent.post("/children", json=build_child(displayName="Nina"))
+
+    assert len(list_children(parent)) == 2
+
+
 def test_sign_in_code_works_once(client, parent, child):
     code = create_child_code(parent, child.id)
 
