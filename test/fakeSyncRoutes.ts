@@ -1,7 +1,7 @@
-import {RECORD_TYPES} from '../src/models/records';
+import {RECORD_TYPES, type RecordChange} from '../src/models/records';
 import type {RecordWrite, SyncState} from '../src/services/api/records';
 import {NOW} from './factories';
-import type {FakeRoutes} from './fakeApi';
+import {type FakeRoutes, refuseOtherRoutes} from './fakeApi';
 
 export function createSyncState(
   versions: Partial<SyncState['versions']> = {},
@@ -27,4 +27,19 @@ export function createSyncRoutes(): FakeRoutes {
     routes[`GET /records/${type}`] = () => ({records: [], hasMore: false});
   }
   return routes;
+}
+
+/** Returns the routes of a server that holds `change` from another phone, made a minute before NOW. */
+export function createRemoteChangeRoutes({type, id, data}: RecordChange): FakeRoutes {
+  const record = {id, data, version: 1, updatedAt: Date.parse(NOW) - 60_000};
+  function resolveWrite(write: RecordWrite): unknown {
+    const isOlder = write.id === id && write.updatedAt < record.updatedAt;
+    return isOlder ? {id, mutationId: write.mutationId, record, error: null} : acceptWrite(write);
+  }
+  return refuseOtherRoutes({
+    ...createSyncRoutes(),
+    'GET /sync/state': () => createSyncState({[type]: 1}),
+    [`GET /records/${type}`]: () => ({records: [record], hasMore: false}),
+    [`PUT /records/${type}`]: ({body}) => ({results: body.records.map(resolveWrite)}),
+  });
 }

@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import type {Goal, RecordChange} from '../src/models/records';
 import {createAccount, createGoal, createProfile} from './factories';
-import {renderApp} from './renderApp';
+import {renderApp, type RenderedApp} from './renderApp';
 import {openTab} from './userActions';
 
 export const YEAR_ID = '01900000-0000-7000-8000-000000000001';
@@ -29,7 +29,7 @@ export function createChildGoal(overrides: Partial<Goal> = {}): RecordChange {
 
 export async function openGoals(
   options: Parameters<typeof renderApp>[0] = {},
-): ReturnType<typeof renderApp> {
+): Promise<RenderedApp> {
   const app = await renderApp(options);
   await openTab('Goals');
   return app;

@@ -23,7 +23,7 @@ interface RenderAppOptions {
   services?: TestServices;
 }
 
-interface RenderedApp {
+export interface RenderedApp {
   services: TestServices;
   api: FakeApi;
   /** Reads what is in storage, as the app would after a restart. */

@@ -78,7 +78,10 @@ export const DATED_RECORD_TYPES: readonly RecordType[] = [
 /** Sets a record's data, or deletes the record when `data` is null. */
 export type RecordChange = {
   [Type in RecordType]: {type: Type; id: string; data: RecordDataByType[Type] | null};
-}[RecordType];
+}[RecordType] & {
+  /** Marks a side effect of another change. It loses to any edit of the record on another phone. */
+  isDerived?: boolean;
+};
 
 /** A record's data together with its id. */
 export type Identified<Data> = Data & {id: string};

@@ -1,5 +1,6 @@
 import {listDates} from '../domain/calendar';
 import {roundToMillionths} from '../domain/decimal';
+import {buildGoalTree} from '../domain/goalTree';
 import {calculateDailyScore, type ScoringRange, summarizeDay} from '../domain/score';
 import type {Account} from '../models/account';
 import {AREAS, type JournalEntry, RECORD_TYPES, type RecordReader} from '../models/records';
@@ -51,6 +52,7 @@ export function formatJsonExport({records, serverData, journal, ...details}: Jso
   const content = {
     ...details,
     ...Object.fromEntries(recordLists),
+    goals: [...buildGoalTree(records.list('goals')).values()],
     journal,
     links: serverData?.links ?? null,
     notes: serverData?.notes ?? null,

@@ -51,6 +51,15 @@ it('stamps an edit after the previous version when the clock runs behind', async
   expect(findRecord(store.getState().tables, 'checkIns', TODAY)?.updatedAt).toBe(5001);
 });
 
+it('stamps a derived change just after the previous version', async () => {
+  const store = await openStore();
+  await store.getState().write(() => [createCheckInChange()], 1000);
+
+  await store.getState().write(() => [{...createCheckInChange(), isDerived: true}], 5000);
+
+  expect(findRecord(store.getState().tables, 'checkIns', TODAY)?.updatedAt).toBe(1001);
+});
+
 it('derives overlapping writes from each other', async () => {
   const store = await openStore();
   const addCup = () =>

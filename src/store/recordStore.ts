@@ -77,9 +77,10 @@ export async function openRecordStore(storage: UserStorage): Promise<RecordStore
 
     write: (createChanges, now) =>
       get().commit(tables =>
-        createChanges(get().records).map(({type, id, data}) => {
+        createChanges(get().records).map(({type, id, data, isDerived}) => {
           // An edit must outrank the version that it replaces, even when the clock runs behind.
-          const updatedAt = Math.max(now, (findRecord(tables, type, id)?.updatedAt ?? 0) + 1);
+          const minUpdatedAt = (findRecord(tables, type, id)?.updatedAt ?? 0) + 1;
+          const updatedAt = isDerived ? minUpdatedAt : Math.max(now, minUpdatedAt);
           return {type, id, record: {updatedAt, data, mutationId: createRandomUuid()}};
         }),
       ),

@@ -1,7 +1,10 @@
 import type {RecordChange} from '../../models/records';
 import {useWriteRecords} from '../records/useWriteRecords';
 
-/** Returns a function that deletes a goal and keeps its children, with a null parent. */
+/**
+ * Returns a function that deletes a goal and keeps its children, with a null parent. A child's edit
+ * on another phone outranks that change, and `buildGoalTree` then reads its parent as null.
+ */
 export function useDeleteGoal(): (goalId: string) => Promise<boolean> {
   const writeRecords = useWriteRecords();
   return goalId =>
@@ -14,6 +17,7 @@ export function useDeleteGoal(): (goalId: string) => Promise<boolean> {
           type: 'goals',
           id,
           data: {...child, parentGoalId: null},
+          isDerived: true,
         })),
     ]);
 }

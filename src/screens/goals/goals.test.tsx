@@ -11,8 +11,9 @@ import {
   ROOKIE,
   YEAR_ID,
 } from '../../../test/goalFixtures';
+import {receiveChange} from '../../../test/receiveChange';
 import {renderApp} from '../../../test/renderApp';
-import {pressButton} from '../../../test/userActions';
+import {pressButton, pressButtons} from '../../../test/userActions';
 import {addDaysToDate} from '../../domain/calendar';
 
 describe('the list', () => {
@@ -145,6 +146,17 @@ describe('status', () => {
 
     expect((await app.readStoredRecords()).get('goals', CHILD_ID)?.status).toBe('active');
   });
+});
+
+it('lets another phone’s earlier edit of a child outrank the deletion of its parent', async () => {
+  const app = await openGoals({records: [createYearGoal(), createChildGoal()]});
+  await openGoal('Make varsity');
+  await pressButtons('Delete goal', 'Delete');
+  const remoteEdit = createChildGoal({title: 'Winter runs'});
+
+  await receiveChange(app, remoteEdit);
+
+  expect(await screen.findByText('Winter runs')).toBeVisible();
 });
 
 describe('without an entitlement', () => {
