@@ -9,13 +9,16 @@ export function useCourses(): Identified<Course>[] {
   return sortCourses(useRecordList('courses'));
 }
 
-/** Returns a function that updates a course, or adds it at the end if its id is new. */
-export function useSaveCourse(): (id: string, fields: CourseFields) => Promise<boolean> {
+/** Returns a function that updates a course, or adds it at `order`, by default the end. */
+export function useSaveCourse(): (
+  id: string,
+  fields: CourseFields & {order?: number},
+) => Promise<boolean> {
   const writeRecords = useWriteRecords();
   return (id, fields) =>
     writeRecords(records => {
       const lastOrder = Math.max(-1, ...records.list('courses').map(course => course.order));
-      const order = records.get('courses', id)?.order ?? lastOrder + 1;
+      const order = records.get('courses', id)?.order ?? fields.order ?? lastOrder + 1;
       return [{type: 'courses', id, data: {...fields, order}}];
     });
 }

@@ -35,7 +35,10 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
   const deleteCourse = useDeleteCourse();
   const isNew = route.params.courseId === undefined;
   const [courseId] = useState(() => route.params.courseId ?? createRecordId());
-  const course = useRecord('courses', courseId) ?? NEW_COURSE;
+  const storedCourse = useRecord('courses', courseId);
+  // State, so that Undo still has the course after another phone has deleted it.
+  const [initialCourse] = useState(storedCourse ?? NEW_COURSE);
+  const course = storedCourse ?? initialCourse;
   const otherCourses = useCourses().filter(({id}) => id !== courseId);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(courseSchema),

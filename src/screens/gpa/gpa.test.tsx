@@ -1,7 +1,8 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createCourse, NOW} from '../../../test/factories';
+import {receiveChange} from '../../../test/receiveChange';
 import {renderApp} from '../../../test/renderApp';
-import {openTab, pressButton} from '../../../test/userActions';
+import {openTab, pressButton, pressButtons} from '../../../test/userActions';
 import type {RecordChange} from '../../models/records';
 
 const BIOLOGY: RecordChange = {
@@ -57,6 +58,28 @@ it('restores a deleted course on Undo', async () => {
   await pressButton('Delete course');
 
   await pressButton('Undo');
+
+  expect(await app.listCourseNames()).toEqual(['Biology']);
+});
+
+it('restores a deleted course at its position', async () => {
+  const id = '01900000-0000-7000-8000-000000000003';
+  const app = await openCalculator([
+    BIOLOGY,
+    {type: 'courses', id, data: createCourse({name: 'Art', order: 1})},
+  ]);
+
+  await pressButtons(/Biology/, 'Delete course', 'Undo');
+
+  expect((await app.readStoredRecords()).get('courses', BIOLOGY.id)).toEqual(BIOLOGY.data);
+});
+
+it('restores a course on Undo that another phone had deleted first', async () => {
+  const app = await openCalculator([BIOLOGY]);
+  await pressButton(/Biology/);
+  await receiveChange(app, {type: 'courses', id: BIOLOGY.id, data: null});
+
+  await pressButtons('Delete course', 'Undo');
 
   expect(await app.listCourseNames()).toEqual(['Biology']);
 });
