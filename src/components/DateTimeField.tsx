@@ -19,6 +19,9 @@ interface DateTimeFieldProps
   isDisabled?: boolean;
 }
 
+/** The iOS picker otherwise offers years that the server rejects. */
+const DEFAULT_BOUNDS = {date: {minimum: '2000-01-01', maximum: '2099-12-31'}, time: undefined};
+
 export function formatPickerValue(mode: DateTimePickerProps['mode'], value: string): string {
   return mode === 'date'
     ? formatDate(value, 'shortWithWeekdayAndYear')
@@ -29,8 +32,8 @@ export function formatPickerValue(mode: DateTimePickerProps['mode'], value: stri
 export function DateTimeField({
   mode,
   value,
-  minimum,
-  maximum,
+  minimum = DEFAULT_BOUNDS[mode]?.minimum,
+  maximum = DEFAULT_BOUNDS[mode]?.maximum,
   onChange,
   isDisabled = false,
   ...fieldProps
