@@ -157,6 +157,18 @@ describe('at midnight', () => {
     expect((await readStoredRecords()).list('checkIns')).toMatchObject([{date: YESTERDAY}]);
   });
 
+  it('turns the day when yesterday’s check-in was reopened but not changed', async () => {
+    const {services} = await renderApp({
+      services: createTestServices(THURSDAY_23_50),
+      records: createCheckInRecords([YESTERDAY]),
+    });
+    await pressButton(/^Edit check-in/);
+
+    await resumeAfterMinutes(services, 20);
+
+    expect(screen.getByText('0 of 5')).toBeOnTheScreen();
+  });
+
   it('lets the athlete leave yesterday’s form for today’s', async () => {
     const {services} = await renderApp({services: createTestServices(THURSDAY_23_50)});
     await userEvent.press(screen.getByLabelText('Mental 4 of 5'));
