@@ -31,7 +31,9 @@ export function ChildEmailScreen({route}: Props): ReactElement {
   const [recipient, setRecipient] = useState<string>();
   const codeRequest = useRequestChildEmailCode(athleteId);
   const confirmation = useConfirmChildEmail(athleteId, () => {
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     showToast({message: t('families.email.done', {name}), tone: 'success'});
   });
   const {control, handleSubmit, setError} = useForm({

@@ -23,8 +23,10 @@ function ParentChoice({child}: {child: ManagedChild}): ReactElement {
   const name = child.displayName;
   const parents = child.adults.filter(adult => adult.role === 'parent');
   const handOver = useHandOverChild(child.athleteId, parent => {
-    // The screen underneath also managed the account.
-    navigation.dispatch(StackActions.pop(2));
+    if (navigation.isFocused()) {
+      // The screen underneath also managed the account.
+      navigation.dispatch(StackActions.pop(2));
+    }
     const message = t('families.handOver.done', {name, parent: parent.displayName});
     showToast({message, tone: 'success'});
   });
