@@ -63,6 +63,19 @@ export function getNextOrder(reader: RecordReader, type: ItemType): number {
   return Math.max(-1, ...listActiveItems(reader, type).map(item => item.order)) + 1;
 }
 
+/**
+ * Returns the id to save an edit of `id` under. An item that another phone archived meanwhile
+ * continues as `replacementId`, because restoring it would change the scores of the days between.
+ */
+export function resolveEditedId(
+  reader: RecordReader,
+  type: ItemType,
+  id: string,
+  replacementId: string,
+): string {
+  return reader.get(type, id)?.archivedOn ? replacementId : id;
+}
+
 /** Sets the fields that both item types have. An unknown `id` gives no change. */
 export function createPatchChanges(
   reader: RecordReader,

@@ -34,7 +34,7 @@ export function createRoutineChange(
       title,
       slot,
       order: item?.slot === slot ? item.order : getNextOrder(reader, 'routineItems'),
-      archivedOn: item?.archivedOn ?? null,
+      archivedOn: null,
       schedules: applyScheduleChange(item?.schedules ?? [], {effectiveFrom: today, weekdays}),
     },
   };

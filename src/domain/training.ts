@@ -41,7 +41,7 @@ export function createTrainingChanges(
   }
   if (item.unit !== unit) {
     return [
-      ...createPatchChanges(reader, 'trainingItems', id, {archivedOn: item.archivedOn ?? today}),
+      ...createPatchChanges(reader, 'trainingItems', id, {archivedOn: today}),
       {type: 'trainingItems', id: replacementId, data: newItem},
     ];
   }

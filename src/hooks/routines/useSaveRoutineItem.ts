@@ -1,3 +1,4 @@
+import {resolveEditedId} from '../../domain/items';
 import {createRoutineChange, type RoutineDraft} from '../../domain/routines';
 import {createRecordId} from '../../services/recordId';
 import {useToday} from '../clock/useClock';
@@ -8,5 +9,8 @@ export function useSaveRoutineItem(): (draft: RoutineDraft, id?: string) => Prom
   const today = useToday();
   const writeItems = useWriteItems('routineItems');
   return (draft, id = createRecordId()) =>
-    writeItems(records => [createRoutineChange(records, id, draft, today)]);
+    writeItems(records => {
+      const editedId = resolveEditedId(records, 'routineItems', id, createRecordId());
+      return [createRoutineChange(records, editedId, draft, today)];
+    });
 }

@@ -1,3 +1,4 @@
+import {resolveEditedId} from '../../domain/items';
 import {createTrainingChanges, type TrainingDraft} from '../../domain/training';
 import {createRecordId} from '../../services/recordId';
 import {useToday} from '../clock/useClock';
@@ -8,7 +9,9 @@ export function useSaveTrainingItem(): (draft: TrainingDraft, id?: string) => Pr
   const today = useToday();
   const writeItems = useWriteItems('trainingItems');
   return (draft, id = createRecordId()) =>
-    writeItems(records =>
-      createTrainingChanges(records, {id, replacementId: createRecordId()}, draft, today),
-    );
+    writeItems(records => {
+      const replacementId = createRecordId();
+      const editedId = resolveEditedId(records, 'trainingItems', id, replacementId);
+      return createTrainingChanges(records, {id: editedId, replacementId}, draft, today);
+    });
 }

@@ -1,8 +1,7 @@
-import {type StaticScreenProps, useNavigation} from '@react-navigation/native';
+import {type StaticScreenProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
-import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {formatDate} from '../../domain/dateFormats';
@@ -10,31 +9,23 @@ import {useEditableYesterday} from '../../hooks/checkIn/useEditableYesterday';
 import type {LocalDate} from '../../models/calendar';
 import {FuelCard} from '../fuel/FuelCard';
 import {RoutineCards} from '../routines/RoutineCards';
+import {ClosedDayScreen} from '../shared/ClosedDayScreen';
 import {TrainingCard} from '../training/TrainingCard';
 import {CheckInCard} from './CheckInCard';
 
 export function FinishYesterdayScreen({route}: StaticScreenProps<{date: LocalDate}>): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+
   const {date} = route.params;
   const isEditable = useEditableYesterday() === date;
   const weekday = formatDate(date, 'weekday');
-  const header = <ScreenHeader title={t('checkIn.yesterday.screenTitle', {weekday})} />;
+  const title = t('checkIn.yesterday.screenTitle', {weekday});
 
   if (!isEditable) {
-    return (
-      <Screen isCentered header={header}>
-        <EmptyState
-          illustration="routines"
-          title={t('checkIn.yesterday.closedTitle', {weekday})}
-          message={t('checkIn.yesterday.closedMessage')}
-          action={{label: t('checkIn.yesterday.closedAction'), onPress: () => navigation.goBack()}}
-        />
-      </Screen>
-    );
+    return <ClosedDayScreen title={title} date={date} />;
   }
   return (
-    <Screen header={header}>
+    <Screen header={<ScreenHeader title={title} />}>
       <Banner icon="clock" message={t('checkIn.yesterday.notice', {weekday})} />
       <CheckInCard date={date} />
       <RoutineCards date={date} />

@@ -5,31 +5,35 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {getEditableDates} from '../../domain/calendar';
 import {formatDate} from '../../domain/dateFormats';
 import {getFuelLog} from '../../domain/fuel';
 import {FUEL_FIELDS} from '../../domain/score';
 import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
-import {useCurrentMinute, useToday} from '../../hooks/clock/useClock';
+import {useToday} from '../../hooks/clock/useClock';
+import {useIsDateEditable} from '../../hooks/clock/useIsDateEditable';
 import {useLogFuel} from '../../hooks/fuel/useLogFuel';
 import {useRecords} from '../../hooks/records/useRecords';
 import type {LocalDate} from '../../models/calendar';
 import type {FuelLog} from '../../models/records';
 import {ReadOnlyBanner} from '../billing/ReadOnlyBanner';
+import {ClosedDayScreen} from '../shared/ClosedDayScreen';
 import {FuelMeter} from './FuelMeter';
 import {SleepSheet} from './SleepSheet';
 
-/** Edits the fuel of `date` while that is open to editing, and otherwise today's. */
+/** Edits the fuel of `date`, today by default. */
 export function FuelScreen({route}: StaticScreenProps<{date?: LocalDate}>): ReactElement {
   const {t} = useTranslation();
   const today = useToday();
-  const {localTime} = useCurrentMinute();
-  const date = getEditableDates(today, localTime).find(day => day === route.params.date) ?? today;
+  const date = route.params.date ?? today;
+  const isEditable = useIsDateEditable(date);
   const {runIfEntitled} = useFeatureGate('fuel');
   const log = useRecords(records => getFuelLog(records, date));
   const logFuel = useLogFuel();
   const [editedLog, setEditedLog] = useState<FuelLog | null>(null);
 
+  if (!isEditable) {
+    return <ClosedDayScreen title={t('fuel.title')} date={date} />;
+  }
   const dateText = <AppText tone="secondary">{formatDate(date, 'shortWithWeekday')}</AppText>;
 
   return (

@@ -1,9 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {FormTextField} from '../../components/FormTextField';
@@ -12,8 +13,9 @@ import {formatDate} from '../../domain/dateFormats';
 import {createDecimalSchema} from '../../domain/fields';
 import type {NumberRange} from '../../domain/limits';
 import {useToday} from '../../hooks/clock/useClock';
+import {useIsDateEditable} from '../../hooks/clock/useIsDateEditable';
 import type {LocalDate} from '../../models/calendar';
-import {useConfirmDiscard} from '../shared/useDiscardGuard';
+import {DraftSheet} from '../shared/DraftSheet';
 
 interface AmountFormProps {
   label: string;
@@ -83,22 +85,23 @@ export function AmountSheet({
   const {t} = useTranslation();
   const today = useToday();
   const weekday = formatDate(date, 'weekday');
-  const confirmDiscard = useConfirmDiscard();
-  const [hasDraft, setHasDraft] = useState(false);
+  const isEditable = useIsDateEditable(date);
 
-  async function requestClose(): Promise<void> {
-    if (!hasDraft || (await confirmDiscard())) {
-      formProps.onClose();
-    }
+  if (!isEditable) {
+    return (
+      <Sheet
+        isOpen
+        title={t('checkIn.yesterday.closedTitle', {weekday})}
+        onClose={formProps.onClose}>
+        <AppText tone="secondary">{t('checkIn.yesterday.closedMessage')}</AppText>
+      </Sheet>
+    );
   }
-
   return (
-    <Sheet
-      isOpen
+    <DraftSheet
       title={date === today ? title : t('habits.titleForDay', {title, weekday})}
-      hasDraft={hasDraft}
-      onClose={requestClose}>
-      <AmountForm {...formProps} onDirtyChange={setHasDraft} />
-    </Sheet>
+      onClose={formProps.onClose}
+      renderForm={onDirtyChange => <AmountForm {...formProps} onDirtyChange={onDirtyChange} />}
+    />
   );
 }

@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {getItemName, type ItemOfType, type ItemType} from '../../domain/items';
+import {type ItemOfType, type ItemType} from '../../domain/items';
 import {useFeatureGate} from '../../hooks/billing/useFeatureGate';
 import {useArchiveItem} from '../../hooks/habits/useArchiveItem';
 import {ReadOnlyBanner} from '../billing/ReadOnlyBanner';
@@ -51,7 +51,7 @@ export function ItemFormScreen<Values extends FieldValues, Draft>({
   });
 
   async function deleteItem(deletedItem: ItemOfType<ItemType>): Promise<void> {
-    if (await archiveItem(deletedItem.id, getItemName(deletedItem))) {
+    if (await archiveItem(deletedItem)) {
       markSaved();
       navigation.goBack();
     }

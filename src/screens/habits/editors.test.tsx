@@ -1,8 +1,9 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
-import {createAccount, createProfile, TODAY} from '../../../test/factories';
+import {createAccount, createProfile, createRoutineItem, TODAY} from '../../../test/factories';
 import {READ_ONLY_ROUTES} from '../../../test/fakeApi';
 import {createRoutineRecords, createTrainingRecords} from '../../../test/habitRecords';
+import {receiveChange} from '../../../test/receiveChange';
 import {renderApp} from '../../../test/renderApp';
 import {pressButtons} from '../../../test/userActions';
 import {listDates} from '../../domain/calendar';
@@ -38,6 +39,18 @@ describe('the routines editor', () => {
     await pressButtons('Build my routines', 'Add Brush my teeth');
 
     expect(listTitles(await readStoredRecords())).toEqual(['Brush my teeth']);
+  });
+
+  it('adds a suggestion once on a double tap', async () => {
+    const {readStoredRecords} = await renderApp();
+    await pressButtons('Build my routines');
+    const suggestion = screen.getByRole('button', {name: 'Add Make my bed'});
+
+    fireEvent.press(suggestion);
+    fireEvent.press(suggestion);
+
+    await screen.findByRole('button', {name: /^Make my bed/});
+    expect(listTitles(await readStoredRecords())).toEqual(['Make my bed']);
   });
 
   it('renames a habit', async () => {
@@ -144,6 +157,35 @@ describe('the training editor', () => {
 
     expect(screen.getByText(/^You’re at the limit of 20/)).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Add extra work'})).toBeDisabled();
+  });
+});
+
+describe('a habit that another phone deleted while its form is open', () => {
+  const id = RECORDS[0]!.id;
+
+  async function openDeletedHabit() {
+    const app = await renderApp({records: RECORDS});
+    await openHabit();
+    const data = createRoutineItem({archivedOn: '2027-01-13'});
+    await receiveChange(app, {type: 'routineItems', id, data});
+    return app;
+  }
+
+  it('is saved as a new habit', async () => {
+    const {readStoredRecords} = await openDeletedHabit();
+
+    await replaceText('Habit', 'Tidy my room');
+    await pressButtons('Save');
+
+    expect(listTitles(await readStoredRecords())).toEqual(['Stretch', 'Tidy my room']);
+  });
+
+  it('keeps its archive date when it is deleted again', async () => {
+    const {readStoredRecords} = await openDeletedHabit();
+
+    await pressButtons('Delete');
+
+    expect((await readStoredRecords()).get('routineItems', id)?.archivedOn).toBe('2027-01-13');
   });
 });
 

@@ -26,7 +26,8 @@ export function RoutineSuggestions({
     .filter(title => !addedTitles.includes(title))
     .map(title => ({
       name: title,
-      onAdd: () => runIfEntitled(() => saveItem({title, slot, weekdays: [...ALL_WEEKDAYS]})),
+      onAdd: (id: string) =>
+        runIfEntitled(() => saveItem({title, slot, weekdays: [...ALL_WEEKDAYS]}, id)),
     }));
   if (suggestions.length === 0) {
     return null;

@@ -1,17 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
-import {Sheet} from '../../components/Sheet';
 import {createTextSchema} from '../../domain/fields';
 import {MAX_TEAM_NAME_LENGTH} from '../../domain/limits';
 import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
 import {useSaveTeam} from '../../hooks/teams/useSaveTeam';
 import type {Team} from '../../models/teams';
-import {useConfirmDiscard} from '../shared/useDiscardGuard';
+import {DraftSheet} from '../shared/DraftSheet';
 
 const teamSchema = z.object({name: createTextSchema({maxLength: MAX_TEAM_NAME_LENGTH})});
 
@@ -71,22 +70,11 @@ export function TeamNameSheet({
   ...formProps
 }: TeamNameFormProps & {onClose: () => void}): ReactElement {
   const {t} = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
-  const [hasDraft, setHasDraft] = useState(false);
-
-  async function requestClose(): Promise<void> {
-    if (!hasDraft || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
-      isOpen
-      hasDraft={hasDraft}
-      onClose={requestClose}
-      title={t(formProps.team ? 'teams.rename' : 'teams.new')}>
-      <TeamNameForm {...formProps} onDirtyChange={setHasDraft} />
-    </Sheet>
+    <DraftSheet
+      title={t(formProps.team ? 'teams.rename' : 'teams.new')}
+      onClose={onClose}
+      renderForm={onDirtyChange => <TeamNameForm {...formProps} onDirtyChange={onDirtyChange} />}
+    />
   );
 }

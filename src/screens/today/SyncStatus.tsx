@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Icon, type IconName} from '../../components/Icon';
 import {ProgressBar} from '../../components/ProgressBar';
+import {showStorageErrorToast} from '../../hooks/errors/showErrorToast';
 import {useIsOnline} from '../../hooks/sync/useIsOnline';
 import {useSyncStatus} from '../../hooks/sync/useSyncStatus';
 
@@ -42,7 +43,7 @@ export function SyncStatus(): ReactElement | null {
       <Banner
         tone="warning"
         message={t('today.sync.rejected', {count: rejectedCount})}
-        action={{label: t('today.sync.retry'), onPress: () => void retry()}}
+        action={{label: t('today.sync.retry'), onPress: () => retry().catch(showStorageErrorToast)}}
       />
     );
   }

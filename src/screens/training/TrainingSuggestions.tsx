@@ -29,7 +29,7 @@ export function TrainingSuggestions({addedNames}: {addedNames: string[]}): React
     .map(draft => ({
       name: draft.name,
       detail: t('training.dailyTarget', {amount: formatAmount(draft.dailyTarget, draft.unit)}),
-      onAdd: () => runIfEntitled(() => saveItem(draft)),
+      onAdd: (id: string) => runIfEntitled(() => saveItem(draft, id)),
     }));
 
   return (
