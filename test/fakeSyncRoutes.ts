@@ -1,6 +1,6 @@
 import {RECORD_TYPES, type RecordChange} from '../src/models/records';
 import type {RecordWrite, SyncState} from '../src/services/api/records';
-import {NOW} from './factories';
+import {createAccount, NOW} from './factories';
 import {type FakeRoutes, refuseOtherRoutes} from './fakeApi';
 
 export function createSyncState(
@@ -38,6 +38,7 @@ export function createRemoteChangeRoutes({type, id, data}: RecordChange): FakeRo
   }
   return refuseOtherRoutes({
     ...createSyncRoutes(),
+    'GET /account': () => createAccount(),
     'GET /sync/state': () => createSyncState({[type]: 1}),
     [`GET /records/${type}`]: () => ({records: [record], hasMore: false}),
     [`PUT /records/${type}`]: ({body}) => ({results: body.records.map(resolveWrite)}),
