@@ -2,6 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import type {RecordChange} from '../src/models/records';
 import {createRemoteChangeRoutes} from './fakeSyncRoutes';
 import {type RenderedApp, resumeApp} from './renderApp';
+import {flushDeferredUpdates} from './userActions';
 
 /** Brings the app online, and waits until it has stored `change` from another phone. */
 export async function receiveChange(app: RenderedApp, change: RecordChange): Promise<void> {
@@ -12,4 +13,5 @@ export async function receiveChange(app: RenderedApp, change: RecordChange): Pro
       change.data,
     ),
   );
+  await flushDeferredUpdates();
 }

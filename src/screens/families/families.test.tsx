@@ -8,7 +8,7 @@ import {createAccount, createProfile, NOW} from '../../../test/factories';
 import {type FakeRequest, type FakeRoutes, Refusal, refuseOtherRoutes} from '../../../test/fakeApi';
 import {createFamily} from '../../../test/familyFactories';
 import {renderApp} from '../../../test/renderApp';
-import {flushDeferredUpdates, pressButton} from '../../../test/userActions';
+import {flushDeferredUpdates, pressButton, pressButtons} from '../../../test/userActions';
 import type {Family, OtherAdult} from '../../models/families';
 
 const PARENT = createAdultAccount('parent');
@@ -136,6 +136,19 @@ describe('a child’s only way to sign in', () => {
     await pressButton(/^Hand to another parent/);
 
     expect(await screen.findByText('No other parent is linked')).toBeOnTheScreen();
+  });
+
+  it('stays on the screen that they went back to while a hand-over finishes', async () => {
+    let finishRequest = () => {};
+    const response = new Promise<void>(resolve => (finishRequest = resolve));
+    const otherParent: OtherAdult = {...COACH, displayName: 'Sam R', role: 'parent'};
+    await openDetail({[`POST ${CHILD_PATH}/hand-over`]: () => response}, {adults: [otherParent]});
+    await pressButtons('Unlink athlete', /^Hand to another parent/, /^Sam R/, 'Hand over', 'Back');
+
+    finishRequest();
+
+    await screen.findByText('Sam R now manages Nina’s account.');
+    expect(screen.getByRole('button', {name: /^Hand to another parent/})).toBeOnTheScreen();
   });
 
   it('adds the child’s email with the code sent to it', async () => {
