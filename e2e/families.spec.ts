@@ -1,8 +1,9 @@
 import {createChildCode, fetchChildren, fetchFamily} from '../src/services/api/families';
 import {fetchReceivedNotes, sendNote} from '../src/services/api/notes';
 import {createRecordId} from '../src/services/recordId';
+import {clickButton} from './support/actions';
 import {completeCheckIn} from './support/checkIn';
-import {addChild, clickButton, enterChildCode, enterInviteCode} from './support/families';
+import {addChild, enterChildCode, enterInviteCode} from './support/families';
 import {expect, test} from './support/fixtures';
 import {linkAdult} from './support/links';
 import {createAdult, createAthlete, fetchServerRecords} from './support/users';

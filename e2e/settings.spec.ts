@@ -5,6 +5,7 @@ import {fetchLinks} from '../src/services/api/links';
 import {sendNote} from '../src/services/api/notes';
 import {createRecordId} from '../src/services/recordId';
 import {createCheckIn, TODAY} from '../test/factories';
+import {clickButtons} from './support/actions';
 import {completeCheckIn} from './support/checkIn';
 import type {DevServer} from './support/devServer';
 import {expect, test} from './support/fixtures';
@@ -17,15 +18,9 @@ import {
   signInUser,
 } from './support/users';
 
-async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', {name, exact: true}).click();
-  }
-}
-
 async function signIn(page: Page, server: DevServer, email: string): Promise<void> {
   await page.getByRole('textbox', {name: 'Email'}).fill(email);
-  await pressButtons(page, 'Send my code');
+  await clickButtons(page, 'Send my code');
   await expect(page.getByText('Check your email')).toBeVisible();
   const [mail] = await fetchSentMail(server.client, email);
   await page.getByLabel('Sign-in code').fill(mail?.text.match(/\d{6}/)?.[0] ?? '');
@@ -48,7 +43,7 @@ test('deleting an account leaves another account on the same phone intact', asyn
   const page = await openApp(sibling);
   await page.route('**/records/checkIns', route => route.abort());
   await completeCheckIn(page);
-  await pressButtons(page, 'Settings', 'Sign out');
+  await clickButtons(page, 'Settings', 'Sign out');
   await expect(page.getByText('1 change isn’t backed up yet.')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', {name: 'Sign out'}).click();
   await expect(page.getByRole('button', {name: 'Send my code'})).toBeVisible();
@@ -56,9 +51,9 @@ test('deleting an account leaves another account on the same phone intact', asyn
 
   await signIn(page, server, athlete.email);
   await expect(page.getByRole('button', {name: /^Edit check-in/})).toBeVisible();
-  await pressButtons(page, 'Settings', 'Delete account', 'Delete my account');
+  await clickButtons(page, 'Settings', 'Delete account', 'Delete my account');
   await expect(page.getByRole('dialog')).toContainText('cancel it separately');
-  await pressButtons(page, 'Delete for good');
+  await clickButtons(page, 'Delete for good');
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
 
   const storageDump = await dumpStorage(page);
@@ -77,9 +72,9 @@ test('changing to Pro removes the links', async ({server, openApp}) => {
   await linkAdult(athlete, await createAdult(server));
   const page = await openApp(athlete);
 
-  await pressButtons(page, 'Settings', /^Level/);
+  await clickButtons(page, 'Settings', /^Level/);
   await page.getByRole('radio', {name: /^Pro/}).click();
-  await pressButtons(page, 'Save', 'Remove and go Pro');
+  await clickButtons(page, 'Save', 'Remove and go Pro');
   await expect(page.getByRole('button', {name: /^Level/})).toContainText('Pro');
   expect(await fetchLinks(athlete.client)).toEqual([]);
 });
@@ -97,7 +92,7 @@ test('the export holds records, links and notes', async ({server, openApp}) => {
   await completeCheckIn(page, 5);
 
   const download = page.waitForEvent('download');
-  await pressButtons(page, 'Settings', 'Export your data', 'Share everything');
+  await clickButtons(page, 'Settings', 'Export your data', 'Share everything');
   expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
     checkIns: [{date: TODAY, physical: 5}],
     links: [{adultName: 'Dana R'}],

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import type {Page} from '@playwright/test';
 import {expireEntitlement, runAlertJob, setServerClock} from '../../dev/devApi';
 import {sendNote} from '../../src/services/api/notes';
 import {NOW} from '../../test/factories';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {startDevServer} from '../support/devServer';
 import {expect, test} from '../support/fixtures';
@@ -11,10 +11,6 @@ import {getApiPort} from '../support/ports';
 import {createAdult, createAthlete, signInUser} from '../support/users';
 
 const LONG_NAME = 'Maximiliana Fernández-Oyelaran de la Cruz';
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 test('the demo coach and parent', async ({openApp}, {config}) => {
   const server = await startDevServer(getApiPort(config.workers), {hasDemoData: true});

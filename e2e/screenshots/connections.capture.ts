@@ -1,8 +1,8 @@
 import {sendNote} from '../../src/services/api/notes';
 import {createTeam} from '../../src/services/api/teams';
 import {createRecordId} from '../../src/services/recordId';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
-import {clickButton} from '../support/families';
 import {expect, test} from '../support/fixtures';
 import {linkAdult} from '../support/links';
 import {createAdult, createAthlete} from '../support/users';

@@ -1,7 +1,8 @@
 import {createChildInvite} from '../../src/services/api/families';
 import {createInvite, redeemInvite} from '../../src/services/api/links';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
-import {addChild, clickButton, enterInviteCode} from '../support/families';
+import {addChild, enterInviteCode} from '../support/families';
 import {expect, test} from '../support/fixtures';
 import {createAdult, createAthlete} from '../support/users';
 

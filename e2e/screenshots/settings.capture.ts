@@ -1,5 +1,5 @@
-import type {Page} from '@playwright/test';
 import {createClubCode} from '../../dev/devApi';
+import {clickButton} from '../support/actions';
 import {createExpiredAthlete} from '../support/billing';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
@@ -7,29 +7,25 @@ import {createAdult, createAthlete} from '../support/users';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Okonkwo de la Cruz';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 test('the paywall', async ({server, openApp}) => {
   const code = await createClubCode(server.client, 'Riverside Athletic and Aquatics Club');
   const page = await openApp(await createExpiredAthlete(server));
-  await pressButton(page, /See plans/);
+  await clickButton(page, /See plans/);
   await expect(page.getByText('Annual plan')).toBeVisible();
   await captureScreen(page, 'billing-offer');
 
-  await pressButton(page, 'Restore purchase');
+  await clickButton(page, 'Restore purchase');
   await expect(page.getByText('no active plan')).toBeVisible();
   await captureScreen(page, 'billing-notice');
 
-  await pressButton(page, 'Club member code');
+  await clickButton(page, 'Club member code');
   await page.getByRole('textbox', {name: 'Code'}).fill('WRONG');
-  await pressButton(page, 'Use code');
+  await clickButton(page, 'Use code');
   await expect(page.getByText('That code isn’t valid.')).toBeVisible();
   await captureScreen(page, 'billing-club-code');
 
   await page.getByRole('textbox', {name: 'Code'}).fill(code);
-  await pressButton(page, 'Use code');
+  await clickButton(page, 'Use code');
   await expect(page.getByText('You’re in.')).toBeVisible();
   await captureScreen(page, 'billing-welcome');
 });
@@ -38,7 +34,7 @@ test('an athlete’s settings', async ({server, openApp}) => {
   const page = await openApp(await createAthlete(server, {displayName: LONG_NAME}), {
     pushPermission: 'denied',
   });
-  await pressButton(page, 'Settings');
+  await clickButton(page, 'Settings');
   await expect(page.getByText('Everything is backed up')).toBeVisible();
   await captureScreen(page, 'settings-athlete');
 
@@ -52,16 +48,16 @@ test('an athlete’s settings', async ({server, openApp}) => {
     deletion: 'Delete account',
   };
   for (const [screenName, rowName] of Object.entries(rowNames)) {
-    await pressButton(page, rowName);
+    await clickButton(page, rowName);
     await captureScreen(page, `settings-${screenName}`);
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   }
 });
 
 test('an adult’s settings', async ({server, openApp}) => {
   const page = await openApp(await createAdult(server));
-  await pressButton(page, 'Settings');
+  await clickButton(page, 'Settings');
   await captureScreen(page, 'settings-adult');
-  await pressButton(page, /^Membership/);
+  await clickButton(page, /^Membership/);
   await captureScreen(page, 'billing-coverage');
 });

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {Family, NewChild} from '../../src/models/families';
 import {createChild} from '../../src/services/api/families';
+import {clickButton} from './actions';
 import type {TestUser} from './users';
 
 /** Adds a nine-year-old Rookie who has no email address. */
@@ -16,11 +17,6 @@ export function addChild(parent: TestUser, overrides: Partial<NewChild> = {}): P
     consent: true,
     ...overrides,
   });
-}
-
-/** A string `name` must match whole. */
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
 }
 
 export async function enterChildCode(page: Page, code: string): Promise<void> {
