@@ -16,7 +16,6 @@ export const DateTimePickerContext = createContext<ComponentType<DateTimePickerP
 interface DateTimeFieldProps
   extends FieldProps, Pick<DateTimePickerProps, 'mode' | 'value' | 'minimum' | 'maximum'> {
   onChange: (value: string) => void;
-  isDisabled?: boolean;
 }
 
 /** The iOS picker otherwise offers years that the server rejects. */
@@ -35,7 +34,6 @@ export function DateTimeField({
   minimum = DEFAULT_BOUNDS[mode]?.minimum,
   maximum = DEFAULT_BOUNDS[mode]?.maximum,
   onChange,
-  isDisabled = false,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -53,7 +51,6 @@ export function DateTimeField({
         role="button"
         aria-label={`${fieldProps.label}, ${valueText}`}
         accessibilityHint={t(mode === 'date' ? 'common.chooseDate' : 'common.chooseTime')}
-        disabled={isDisabled}
         onPress={() => {
           Keyboard.dismiss();
           setIsOpen(true);
@@ -61,7 +58,6 @@ export function DateTimeField({
         className={clsx(
           'min-h-12 flex-row items-center gap-2 rounded-2xl border px-4 py-2 active:opacity-70',
           getFieldBorderClass(Boolean(fieldProps.error), isOpen),
-          isDisabled && 'opacity-60',
         )}>
         <AppText className="flex-1">{valueText}</AppText>
         <Icon name={mode === 'date' ? 'calendar' : 'clock'} color="secondary" />

@@ -5,7 +5,6 @@ import {EmptyState} from './EmptyState';
 interface ErrorStateProps {
   /** What happened, in the user's words. */
   message: string;
-  title?: string;
   onRetry: () => void;
   isRetrying?: boolean;
   isOffline?: boolean;
@@ -14,7 +13,6 @@ interface ErrorStateProps {
 
 export function ErrorState({
   message,
-  title,
   onRetry,
   isRetrying,
   isOffline = false,
@@ -24,7 +22,7 @@ export function ErrorState({
   return (
     <EmptyState
       illustration={isOffline ? 'offline' : 'error'}
-      title={title ?? t('common.errorTitle')}
+      title={t('common.errorTitle')}
       message={message}
       isCompact={isCompact}
       action={{label: t('common.retry'), icon: 'refresh', onPress: onRetry, isLoading: isRetrying}}

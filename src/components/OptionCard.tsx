@@ -12,12 +12,9 @@ interface OptionCardProps {
   description?: string;
   icon?: IconName;
   iconColor?: FillName;
-  /** Takes the place of the icon, such as an Illustration. */
-  leading?: ReactNode;
   /** Extra content under the description. */
   children?: ReactNode;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -27,24 +24,20 @@ export function OptionCard({
   description,
   icon,
   iconColor,
-  leading,
   children,
   isSelected,
-  isDisabled = false,
   onPress,
 }: OptionCardProps): ReactElement {
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={onPress}
       className={clsx(
         'flex-row items-center gap-3 rounded-3xl border-2 bg-card p-4 active:opacity-70',
         isSelected ? 'border-accent' : 'border-card-border',
-        isDisabled && 'opacity-40',
       )}>
-      {icon ? <IconTile icon={icon} color={iconColor} size={44} /> : leading}
+      {icon && <IconTile icon={icon} color={iconColor} size={44} />}
       <View className="flex-1">
         <AppText variant="heading">{title}</AppText>
         {description ? <AppText tone="secondary">{description}</AppText> : null}

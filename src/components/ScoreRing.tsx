@@ -1,6 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
 import {formatScore} from '../domain/score';
-import type {ColorName} from '../theme/colors';
 import {AppText} from './AppText';
 import {SegmentedRing} from './SegmentedRing';
 
@@ -10,24 +9,17 @@ interface ScoreRingProps {
   /** The text summary. Omit it inside a control whose own label states the score. */
   label?: string;
   size?: number;
-  strokeWidth?: number;
-  color?: ColorName;
   /** Takes the place of the score in the centre. */
   children?: ReactNode;
 }
 
-export function ScoreRing({
-  score,
-  label,
-  size = 48,
-  strokeWidth = Math.round(size / 10),
-  color = 'score',
-  children,
-}: ScoreRingProps): ReactElement {
+export function ScoreRing({score, label, size = 48, children}: ScoreRingProps): ReactElement {
   return (
     <SegmentedRing
-      segments={[{weight: 1, progress: (score ?? 0) / 100, color}]}
-      {...{label, size, strokeWidth}}>
+      segments={[{weight: 1, progress: (score ?? 0) / 100, color: 'score'}]}
+      label={label}
+      size={size}
+      strokeWidth={Math.round(size / 10)}>
       {children ?? (
         <AppText variant={size >= 72 ? 'subtitle' : 'label'}>{formatScore(score)}</AppText>
       )}

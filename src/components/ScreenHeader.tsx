@@ -10,7 +10,7 @@ interface ScreenHeaderProps {
   /** Takes the place of the title, such as WizardProgress. */
   children?: ReactNode;
   trailing?: ReactNode;
-  leading?: 'back' | 'close' | 'none';
+  leading?: 'back' | 'close';
   /** Replaces the default, which goes back in the navigator. */
   onBack?: () => void;
 }
@@ -26,14 +26,12 @@ export function ScreenHeader({
   const navigation = useNavigation();
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      {leading !== 'none' && (
-        <IconButton
-          icon={leading === 'back' ? 'chevronLeft' : 'close'}
-          label={t(`common.${leading}`)}
-          variant="outline"
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
-      )}
+      <IconButton
+        icon={leading === 'back' ? 'chevronLeft' : 'close'}
+        label={t(`common.${leading}`)}
+        variant="outline"
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
       <View className="flex-1">
         {title ? (
           <AppText variant="subtitle" isHeading numberOfLines={2}>

@@ -15,7 +15,6 @@ interface StepperProps {
   step?: number;
   /** The value as shown, such as "7.5 h". */
   valueText?: string;
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -26,7 +25,6 @@ export function Stepper({
   maximum,
   step = 1,
   valueText = String(value),
-  isDisabled = false,
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
 
@@ -40,7 +38,7 @@ export function Stepper({
         icon="minus"
         variant="tonal"
         label={t('common.decrease', {label})}
-        isDisabled={isDisabled || value <= minimum}
+        isDisabled={value <= minimum}
         onPress={() => changeBy(-step)}
       />
       <AppText variant="heading" aria-live="polite" className="min-w-14 text-center">
@@ -50,7 +48,7 @@ export function Stepper({
         icon="plus"
         variant="tonal"
         label={t('common.increase', {label})}
-        isDisabled={isDisabled || value >= maximum}
+        isDisabled={value >= maximum}
         onPress={() => changeBy(step)}
       />
     </View>

@@ -1,4 +1,3 @@
-import Activity from 'iconsax-react-nativejs/dist/esm/Activity';
 import Airplane from 'iconsax-react-nativejs/dist/esm/Airplane';
 import ArchiveBox from 'iconsax-react-nativejs/dist/esm/ArchiveBox';
 import ArrowDown from 'iconsax-react-nativejs/dist/esm/ArrowDown';
@@ -9,11 +8,9 @@ import ArrowRotateLeft from 'iconsax-react-nativejs/dist/esm/ArrowRotateLeft';
 import ArrowRotateRight from 'iconsax-react-nativejs/dist/esm/ArrowRotateRight';
 import ArrowUp from 'iconsax-react-nativejs/dist/esm/ArrowUp';
 import ArrowUp2 from 'iconsax-react-nativejs/dist/esm/ArrowUp2';
-import Book from 'iconsax-react-nativejs/dist/esm/Book';
 import Book1 from 'iconsax-react-nativejs/dist/esm/Book1';
 import Brush2 from 'iconsax-react-nativejs/dist/esm/Brush2';
 import Cake from 'iconsax-react-nativejs/dist/esm/Cake';
-import Calculator from 'iconsax-react-nativejs/dist/esm/Calculator';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import Call from 'iconsax-react-nativejs/dist/esm/Call';
 import Card from 'iconsax-react-nativejs/dist/esm/Card';
@@ -24,7 +21,6 @@ import CloudChange from 'iconsax-react-nativejs/dist/esm/CloudChange';
 import CloudCross from 'iconsax-react-nativejs/dist/esm/CloudCross';
 import Code from 'iconsax-react-nativejs/dist/esm/Code';
 import Coffee from 'iconsax-react-nativejs/dist/esm/Coffee';
-import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Crown1 from 'iconsax-react-nativejs/dist/esm/Crown1';
 import Cup from 'iconsax-react-nativejs/dist/esm/Cup';
 import Danger from 'iconsax-react-nativejs/dist/esm/Danger';
@@ -35,11 +31,9 @@ import EmojiHappy from 'iconsax-react-nativejs/dist/esm/EmojiHappy';
 import ExportCurve from 'iconsax-react-nativejs/dist/esm/ExportCurve';
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
-import Filter from 'iconsax-react-nativejs/dist/esm/Filter';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
 import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
-import Gift from 'iconsax-react-nativejs/dist/esm/Gift';
 import Global from 'iconsax-react-nativejs/dist/esm/Global';
 import Health from 'iconsax-react-nativejs/dist/esm/Health';
 import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
@@ -70,11 +64,9 @@ import Play from 'iconsax-react-nativejs/dist/esm/Play';
 import Previous from 'iconsax-react-nativejs/dist/esm/Previous';
 import Profile2User from 'iconsax-react-nativejs/dist/esm/Profile2User';
 import QuoteUp from 'iconsax-react-nativejs/dist/esm/QuoteUp';
-import Repeat from 'iconsax-react-nativejs/dist/esm/Repeat';
 import Reserve from 'iconsax-react-nativejs/dist/esm/Reserve';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
-import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
 import Star1 from 'iconsax-react-nativejs/dist/esm/Star1';
@@ -84,9 +76,7 @@ import TaskSquare from 'iconsax-react-nativejs/dist/esm/TaskSquare';
 import Teacher from 'iconsax-react-nativejs/dist/esm/Teacher';
 import TickCircle from 'iconsax-react-nativejs/dist/esm/TickCircle';
 import Ticket from 'iconsax-react-nativejs/dist/esm/Ticket';
-import Timer1 from 'iconsax-react-nativejs/dist/esm/Timer1';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import TrendDown from 'iconsax-react-nativejs/dist/esm/TrendDown';
 import TrendUp from 'iconsax-react-nativejs/dist/esm/TrendUp';
 import Unlock from 'iconsax-react-nativejs/dist/esm/Unlock';
 import User from 'iconsax-react-nativejs/dist/esm/User';
@@ -98,7 +88,6 @@ import Wind from 'iconsax-react-nativejs/dist/esm/Wind';
 
 /** Iconsax icons by meaning. Each is imported by path, because the package index is megabytes. */
 export const ICONSAX_ICONS = {
-  activity: Activity,
   appearance: Brush2,
   archive: ArchiveBox,
   arrowDown: ArrowDown,
@@ -107,9 +96,7 @@ export const ICONSAX_ICONS = {
   badge: Medal,
   bell: Notification,
   birthday: Cake,
-  book: Book,
   breathing: Wind,
-  calculator: Calculator,
   calendar: Calendar,
   call: Call,
   card: Card,
@@ -124,7 +111,6 @@ export const ICONSAX_ICONS = {
   cloud: Cloud,
   code: Code,
   compass: Discover,
-  copy: Copy,
   crown: Crown1,
   document: DocumentText,
   download: ImportCurve,
@@ -132,10 +118,8 @@ export const ICONSAX_ICONS = {
   emotional: Heart,
   eye: Eye,
   eyeOff: EyeSlash,
-  filter: Filter,
   forbidden: Forbidden2,
   future: Flag,
-  gift: Gift,
   globe: Global,
   goal: Flag,
   grades: Teacher,
@@ -165,12 +149,10 @@ export const ICONSAX_ICONS = {
   previous: Previous,
   quote: QuoteUp,
   refresh: ArrowRotateRight,
-  repeat: Repeat,
   rest: Coffee,
   routine: TaskSquare,
   search: SearchNormal1,
   send: Send2,
-  settings: Setting2,
   share: ExportCurve,
   shield: ShieldTick,
   sick: Health,
@@ -187,11 +169,9 @@ export const ICONSAX_ICONS = {
   sync: CloudChange,
   team: People,
   ticket: Ticket,
-  timer: Timer1,
   training: Weight,
   trash: Trash,
   travel: Airplane,
-  trendDown: TrendDown,
   trendUp: TrendUp,
   trophy: Cup,
   undo: ArrowRotateLeft,

@@ -17,7 +17,7 @@ export interface NextBadge {
 }
 
 /** Spells a badge's kind, such as "checkIn:7". It is also the record's id, so each is earned once. */
-export function formatBadgeKind(subject: string, threshold: BadgeThreshold): string {
+function formatBadgeKind(subject: string, threshold: BadgeThreshold): string {
   return `${subject}:${threshold}`;
 }
 

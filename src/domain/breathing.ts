@@ -1,4 +1,4 @@
-export const BREATHING_PHASES = ['inhale', 'holdFull', 'exhale', 'holdEmpty'] as const;
+const BREATHING_PHASES = ['inhale', 'holdFull', 'exhale', 'holdEmpty'] as const;
 export const PHASE_DURATION_MS = 4000;
 
 export interface BreathingState {

@@ -4,7 +4,7 @@ export const DAYS_PER_WEEK = 7;
 /** ISO weekday numbers, Monday 1 to Sunday 7. */
 export const ALL_WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
 /** The local time at which missed-day alerts go out and yesterday closes to editing. */
-export const YESTERDAY_CLOSING_TIME: LocalTime = '10:00';
+const YESTERDAY_CLOSING_TIME: LocalTime = '10:00';
 
 const DAYS_IN_SHORTEST_MONTH = 28;
 export const MILLISECONDS_PER_DAY = 86_400_000;

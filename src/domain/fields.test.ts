@@ -22,7 +22,7 @@ describe('createTextSchema', () => {
 
   it('refuses one more character and says by how much', () => {
     expect(getMessage(schema, `${longestNote}a`)).toBe(
-      "That's 1 character too many. The limit is 280.",
+      'That’s 1 character too many. The limit is 280.',
     );
   });
 
@@ -39,7 +39,7 @@ describe('createTextSchema', () => {
   });
 
   it.each(['a\0b', 'a\uD83Db', '\uDE00'])('refuses %j, which the server cannot store', text => {
-    expect(getMessage(schema, text)).toContain("can't be saved");
+    expect(getMessage(schema, text)).toContain('can’t be saved');
   });
 });
 
@@ -89,7 +89,7 @@ describe('emailSchema', () => {
   it.each(['maya', 'maya@example', 'maya@example,com', 'ma ya@example.com', 'a\0@example.com'])(
     'refuses %j',
     input => {
-      expect(getMessage(emailSchema, input)).toContain("doesn't look like an email address");
+      expect(getMessage(emailSchema, input)).toContain('doesn’t look like an email address');
     },
   );
 });

@@ -5,7 +5,7 @@ import {isAwayDate} from './away';
 import {addDaysToDate, listDates} from './calendar';
 
 /** At two reminders a day, this stays below the 64 pending notifications that iOS keeps. */
-export const PLANNED_DAY_COUNT = 24;
+const PLANNED_DAY_COUNT = 24;
 
 /** A night reminder before this time belongs to the evening of the preceding date. */
 const NIGHT_END_TIME: LocalTime = '05:00';

@@ -61,7 +61,7 @@ describe('signing in', () => {
 
     await submitEmail('jordan@');
 
-    expect(await screen.findByText(/doesn't look like an email address/)).toBeOnTheScreen();
+    expect(await screen.findByText(/doesn’t look like an email address/)).toBeOnTheScreen();
     expect(api.requests).toEqual([]);
   });
 

@@ -13,13 +13,11 @@ const REMINDER_FIELDS = [
 interface ReminderTimeFieldsProps {
   value: ReminderTimes;
   onChange: (times: ReminderTimes) => void;
-  isDisabled?: boolean;
 }
 
 export function ReminderTimeFields({
   value: {morningReminder, nightReminder},
   onChange,
-  isDisabled,
 }: ReminderTimeFieldsProps): ReactElement {
   const {t} = useTranslation();
   const times = {morningReminder, nightReminder};
@@ -32,7 +30,6 @@ export function ReminderTimeFields({
             mode="time"
             label={t(`onboarding.reminders.${name}`)}
             value={times[name]}
-            isDisabled={isDisabled}
             onChange={time => onChange({...times, [name]: time})}
             className="flex-1"
           />

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {BadgeArtwork} from '../../components/BadgeArtwork';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {CardHeader} from '../../components/CardHeader';
 import {Divider} from '../../components/Divider';
+import {LabeledBadge} from '../../components/LabeledBadge';
 import {ProgressBar} from '../../components/ProgressBar';
 import {BADGE_THRESHOLDS, type BadgeThreshold, CHECK_IN_SUBJECT} from '../../domain/badges';
 import {useEarnedBadges, useNextBadge} from '../../hooks/progress/useBadges';
@@ -21,23 +21,17 @@ interface BadgeSetProps {
 const BADGE_SIZES = {checkIn: 60, habit: 38};
 
 function BadgeSet({label, variant, earnedThresholds}: BadgeSetProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <View role="group" aria-label={label} className="flex-row justify-around">
-      {BADGE_THRESHOLDS.map(threshold => {
-        const isEarned = earnedThresholds.includes(threshold);
-        return (
-          <View
-            key={threshold}
-            role="img"
-            accessible
-            aria-label={t(`progress.badges.${isEarned ? 'earned' : 'unearned'}`, {
-              count: threshold,
-            })}>
-            <BadgeArtwork {...{threshold, variant, isEarned}} size={BADGE_SIZES[variant]} />
-          </View>
-        );
-      })}
+      {BADGE_THRESHOLDS.map(threshold => (
+        <LabeledBadge
+          key={threshold}
+          threshold={threshold}
+          variant={variant}
+          isEarned={earnedThresholds.includes(threshold)}
+          size={BADGE_SIZES[variant]}
+        />
+      ))}
     </View>
   );
 }

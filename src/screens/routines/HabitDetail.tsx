@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {LabeledBadge} from '../../components/LabeledBadge';
 import {StreakPill} from '../../components/StreakPill';
 import {getLatestSchedule} from '../../domain/items';
 import {countCurrentHabitStreak} from '../../domain/streak';
@@ -9,7 +10,6 @@ import {useRecords} from '../../hooks/records/useRecords';
 import {useEarnedThresholds} from '../../hooks/routines/useEarnedThresholds';
 import type {Identified, RoutineItem} from '../../models/records';
 import {formatWeekdays} from '../habits/weekdays';
-import {HabitBadge} from './HabitBadge';
 
 /** A habit's streak, days and earned badges, under its title in the editor. */
 export function HabitDetail({item}: {item: Identified<RoutineItem>}): ReactElement {
@@ -24,7 +24,7 @@ export function HabitDetail({item}: {item: Identified<RoutineItem>}): ReactEleme
       </AppText>
       <View className="flex-row">
         {earnedThresholds.map(threshold => (
-          <HabitBadge key={threshold} threshold={threshold} isEarned size={28} />
+          <LabeledBadge key={threshold} variant="habit" threshold={threshold} isEarned size={28} />
         ))}
       </View>
     </View>

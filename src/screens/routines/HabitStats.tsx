@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {CardHeader} from '../../components/CardHeader';
+import {LabeledBadge} from '../../components/LabeledBadge';
 import {StatTile} from '../../components/StatTile';
 import {BADGE_THRESHOLDS, getNextBadge} from '../../domain/badges';
 import {calculateHabitStreak} from '../../domain/streak';
@@ -10,7 +11,6 @@ import {useToday} from '../../hooks/clock/useClock';
 import {useRecordReader} from '../../hooks/records/useRecords';
 import {useEarnedThresholds} from '../../hooks/routines/useEarnedThresholds';
 import type {Identified, RoutineItem} from '../../models/records';
-import {HabitBadge} from './HabitBadge';
 
 export function HabitStats({item}: {item: Identified<RoutineItem>}): ReactElement {
   const {t} = useTranslation();
@@ -36,8 +36,9 @@ export function HabitStats({item}: {item: Identified<RoutineItem>}): ReactElemen
         <CardHeader title={t('routines.stats.badges')} subtitle={nextBadgeText} />
         <View className="flex-row justify-between">
           {BADGE_THRESHOLDS.map(threshold => (
-            <HabitBadge
+            <LabeledBadge
               key={threshold}
+              variant="habit"
               threshold={threshold}
               isEarned={earnedThresholds.includes(threshold)}
               size={56}
