@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useTheme} from '../src/theme/useTheme';
 
-/** Dims the app, and defines the theme's colour variables for a Modal outside ThemeProvider. */
+/** Dims the app, and defines the theme's color variables for a Modal outside ThemeProvider. */
 export function ModalBackdrop({children}: {children: ReactNode}): ReactElement {
   return (
     <View className="flex-1" style={vars(useTheme().colors)}>

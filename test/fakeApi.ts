@@ -24,7 +24,7 @@ export interface FakeApi {
 
 /**
  * Answers the requests of every API client created afterwards. A request without a route fails as
- * if the phone were offline. Behaviour that depends on the real server belongs in e2e/.
+ * if the phone were offline. Behavior that depends on the real server belongs in e2e/.
  */
 export function installFakeApi(routes: FakeRoutes = {}): FakeApi {
   const api: FakeApi = {routes, requests: []};

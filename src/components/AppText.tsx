@@ -47,7 +47,7 @@ interface AppTextProps extends TextProps {
   isHeading?: boolean;
 }
 
-/** All text in the app. `className` is for layout and alignment; size and colour come from props. */
+/** All text in the app. `className` is for layout and alignment; size and color come from props. */
 export function AppText({
   variant = 'body',
   tone = 'text',

@@ -9,7 +9,7 @@ interface BrandMarkProps {
   children?: ReactNode;
 }
 
-/** The five arcs in the area colours. Around content they are thinner, to leave it room. */
+/** The five arcs in the area colors. Around content they are thinner, to leave it room. */
 export function BrandMark({size = 96, children}: BrandMarkProps): ReactElement {
   return (
     <SegmentedRing

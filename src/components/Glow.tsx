@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useTheme} from '../theme/useTheme';
 import {RadialWash} from './RadialWash';
 
-/** The main and the supporting colour of each hue. */
+/** The main and the supporting color of each hue. */
 const HUE_COLORS = {
   violet: ['violet', 'lime'],
   purple: ['spiritual', 'violet'],

@@ -30,7 +30,7 @@ function isGlyph(name: IconName): name is GlyphName {
   return name in GLYPH_PATHS;
 }
 
-/** A decorative icon. Each Area is both an icon name and a colour name. */
+/** A decorative icon. Each Area is both an icon name and a color name. */
 export function Icon({name, size = 20, color = 'text', isFilled = false}: IconProps): ReactElement {
   const {colors} = useTheme();
   if (isGlyph(name)) {

@@ -10,7 +10,7 @@ interface ListScreenProps<Item>
   gap?: number;
 }
 
-/** A Screen whose content is a virtualised list. It takes FlatList's props. */
+/** A Screen whose content is a virtualized list. It takes FlatList's props. */
 export function ListScreen<Item>({
   glow,
   header,

@@ -2,7 +2,7 @@ import {type ReactElement, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
 
-/** One radial gradient. The centre and radius are percentages of the parent's size. */
+/** One radial gradient. The center and radius are percentages of the parent's size. */
 export interface RadialSpot {
   color: string;
   opacity: number;

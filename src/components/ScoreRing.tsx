@@ -9,7 +9,7 @@ interface ScoreRingProps {
   /** The text summary. Omit it inside a control whose own label states the score. */
   label?: string;
   size?: number;
-  /** Takes the place of the score in the centre. */
+  /** Takes the place of the score in the center. */
   children?: ReactNode;
 }
 

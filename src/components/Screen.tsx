@@ -8,7 +8,7 @@ import {type ScreenChromeProps, ScreenFrame} from './ScreenFrame';
 
 interface ScreenProps extends ScreenChromeProps {
   children: ReactNode;
-  /** Centres content that is shorter than the screen. */
+  /** Centers content that is shorter than the screen. */
   isCentered?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }

@@ -46,7 +46,7 @@ export function calculateMonthlyCents({period, priceCents}: Plan): number {
   return period === 'year' ? priceCents / 12 : priceCents;
 }
 
-/** Returns what `plan` saves against the dearest of `plans`, rounded down so as never to overstate. */
+/** Returns what `plan` saves against the most expensive of `plans`, rounded down so as never to overstate. */
 export function calculateSavingPercent(plan: Plan, plans: Plan[]): number {
   const highestCents = Math.max(...plans.map(calculateMonthlyCents));
   return Math.floor((100 * (highestCents - calculateMonthlyCents(plan))) / highestCents);

@@ -14,7 +14,7 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
-/** Applies `appearance` and defines the variables that colour class names refer to. */
+/** Applies `appearance` and defines the variables that color class names refer to. */
 export function ThemeProvider({appearance, children}: ThemeProviderProps): ReactElement {
   const {isDark} = useTheme();
   useLayoutEffect(() => colorScheme.set(appearance), [appearance]);

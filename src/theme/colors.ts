@@ -1,6 +1,6 @@
 import palette from './palette.json';
 
-/** Colours that are the same in both schemes. Text and icons on a fill use `ink`. */
+/** Colors that are the same in both schemes. Text and icons on a fill use `ink`. */
 export type FillName = keyof typeof palette.fills;
 export type ColorName = FillName | keyof typeof palette.light;
 export type Colors = Record<ColorName, string>;

@@ -1,7 +1,7 @@
 export const GUTTER = 20;
 export const CONTENT_GAP = 12;
 
-/** Centres content and limits its width on large screens. */
+/** Centers content and limits its width on large screens. */
 export const CONTENT_COLUMN = {
   width: '100%',
   maxWidth: 450,

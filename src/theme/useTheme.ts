@@ -9,7 +9,7 @@ export interface Theme {
 const LIGHT_THEME: Theme = {isDark: false, colors: LIGHT_COLORS};
 const DARK_THEME: Theme = {isDark: true, colors: DARK_COLORS};
 
-/** Gives colour values for what class names cannot style, such as SVG. */
+/** Gives color values for what class names cannot style, such as SVG. */
 export function useTheme(): Theme {
   return useColorScheme().colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

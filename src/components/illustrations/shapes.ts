@@ -43,7 +43,7 @@ export function drawBox(
   return {path, fill};
 }
 
-/** Draws a smiling head of `radius` centred on (`x`, `y`), over shoulders that end at `bottom`. */
+/** Draws a smiling head of `radius` centered on (`x`, `y`), over shoulders that end at `bottom`. */
 export function drawPerson(
   x: number,
   y: number,

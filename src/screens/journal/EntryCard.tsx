@@ -13,7 +13,7 @@ import {ENTRY_ICONS, formatEntryDate} from './entryDisplay';
 /** More than three lines hold. It bounds text layout and what a screen reader announces. */
 const PREVIEW_LENGTH = 240;
 
-/** Decrypts its own entry, so a virtualised list decrypts only the rows that it mounts. */
+/** Decrypts its own entry, so a virtualized list decrypts only the rows that it mounts. */
 export const EntryCard = memo(function JournalEntryCard({
   entry,
 }: {

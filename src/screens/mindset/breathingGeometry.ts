@@ -5,7 +5,7 @@ export const CORNER_RATIO = 0.24;
 const EMPTY_SCALE = 0.8;
 
 interface DotPosition {
-  /** From the square's centre, as if the dot were on the left side or its upper corner. */
+  /** From the square's center, as if the dot were on the left side or its upper corner. */
   x: number;
   y: number;
   /** Turns that position onto the current phase's side. */

@@ -69,5 +69,5 @@ function AthleteRowContent({
   );
 }
 
-/** Memoised, so that a check-in or a keystroke re-renders only the rows that changed. */
+/** Memoized, so that a check-in or a keystroke re-renders only the rows that changed. */
 export const AthleteRow = memo(AthleteRowContent);
