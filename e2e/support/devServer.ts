@@ -41,6 +41,8 @@ export async function startDevServer(
   ];
   const env = {...process.env, DATABASE_URL: databaseUrl ?? process.env.DATABASE_URL};
   const child = spawn('bash', [RUN_PYTHON, '-m', moduleName, ...options], {env});
+  // A test that times out during the start never gets to call `stop`.
+  process.once('exit', () => child.kill('SIGKILL'));
   const exited = once(child, 'exit');
   let log = '';
   for (const stream of [child.stdout, child.stderr]) {
