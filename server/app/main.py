@@ -18,7 +18,7 @@ from app.events.router import router as events_router
 from app.families.router import router as families_router
 from app.jobs import create_scheduler
 from app.links.router import router as links_router
-from app.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from app.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from app.notes.router import router as notes_router
 from app.records.router import router as records_router
 from app.reports.router import router as reports_router
@@ -79,5 +79,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.context = create_context(settings, services)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
