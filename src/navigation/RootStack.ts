@@ -1,7 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useOptionalAccount} from '../hooks/account/useAccount';
 import {AthleteTabs} from './AthleteTabs';
-import {adultScreens} from './screens/adultScreens';
+import {adultScreens, coachScreens} from './screens/adultScreens';
 import {authScreens, onboardingScreens} from './screens/authScreens';
 import {checkInScreens} from './screens/checkInScreens';
 import {connectionScreens} from './screens/connectionScreens';
@@ -10,7 +10,7 @@ import {goalScreens} from './screens/goalScreens';
 import {habitScreens} from './screens/habitScreens';
 import {mindsetScreens} from './screens/mindsetScreens';
 import {progressScreens} from './screens/progressScreens';
-import {settingsScreens} from './screens/settingsScreens';
+import {athleteSettingsScreens, settingsScreens} from './screens/settingsScreens';
 
 function useIsSignedOut(): boolean {
   return useOptionalAccount() === null;
@@ -27,6 +27,10 @@ function useIsAthlete(): boolean {
 function useIsAdult(): boolean {
   const role = useOptionalAccount()?.role;
   return role === 'parent' || role === 'coach';
+}
+
+function useIsCoach(): boolean {
+  return useOptionalAccount()?.role === 'coach';
 }
 
 function useIsOnboarded(): boolean {
@@ -49,9 +53,11 @@ export const RootStack = createNativeStackNavigator({
         ...mindsetScreens,
         ...goalScreens,
         ...connectionScreens,
+        ...athleteSettingsScreens,
       },
     },
     Adult: {if: useIsAdult, screens: {...adultScreens, ...familyScreens}},
+    Coach: {if: useIsCoach, screens: coachScreens},
     Onboarded: {if: useIsOnboarded, screens: settingsScreens},
   },
 });

@@ -8,6 +8,6 @@ export const adultScreens = {
   Roster: RosterScreen,
   AthleteDetail: AthleteDetailScreen,
   SentNotes: SentNotesScreen,
-  Teams: TeamsScreen,
-  Team: TeamScreen,
 };
+
+export const coachScreens = {Teams: TeamsScreen, Team: TeamScreen};

@@ -13,11 +13,14 @@ export const settingsScreens = {
   Paywall: PaywallScreen,
   Settings: SettingsScreen,
   EditProfile: EditProfileScreen,
+  SignedInPhones: SignedInPhonesScreen,
+  Privacy: PrivacyScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
+
+export const athleteSettingsScreens = {
   LevelSettings: LevelSettingsScreen,
   ReminderSettings: ReminderSettingsScreen,
   TimeZone: TimeZoneScreen,
-  SignedInPhones: SignedInPhonesScreen,
-  Privacy: PrivacyScreen,
   Export: ExportScreen,
-  DeleteAccount: DeleteAccountScreen,
 };
