@@ -9,6 +9,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 
 const MISSING_IN_HERMES = 'Hermes lacks TextDecoder. Convert with the `buffer` package.';
 
+const MISSING_GLOBALS = ['Buffer', 'crypto', 'FinalizationRegistry', 'structuredClone'];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -52,6 +54,7 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           {name: 'TextDecoder', message: MISSING_IN_HERMES},
+          ...MISSING_GLOBALS.map(name => ({name, message: 'Hermes lacks this global.'})),
           'document',
           'localStorage',
           'window',
@@ -59,6 +62,15 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           {selector: 'Identifier[name="bytesToUtf8"]', message: MISSING_IN_HERMES},
+          {
+            selector:
+              'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+            message: 'Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+          },
+          {
+            selector: 'CallExpression[callee.name="useAnimatedStyle"][arguments.length>1]',
+            message: 'Reanimated warns about a dependency list on a phone. Babel infers it.',
+          },
           {
             selector:
               'ImportDeclaration[importKind="value"][source.value="iconsax-react-nativejs"]',

@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
+import {LiveRegion} from './LiveRegion';
 
 const TONES = {
   info: {backgroundClass: 'bg-accent-soft', icon: 'info', color: 'accent'},
@@ -34,9 +35,8 @@ export function Banner({
   const {t} = useTranslation();
   const {backgroundClass, icon: defaultIcon, color} = TONES[tone];
   return (
-    <View
+    <LiveRegion
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       className={clsx('flex-row items-start gap-3 rounded-2xl px-4 py-3', backgroundClass)}>
       <Icon name={icon ?? defaultIcon} color={color} isFilled />
       <View className="flex-1 items-start">
@@ -62,6 +62,6 @@ export function Banner({
           className="-m-3"
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }

@@ -36,15 +36,12 @@ interface ConfettiPieceProps {
 function ConfettiPiece({piece, progress}: ConfettiPieceProps): ReactElement {
   const {colors} = useTheme();
   const {color, leftPercent, fallDistance, rotationDegrees, opacity} = piece;
-  const fallStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateY: progress.value * fallDistance},
-        {rotate: `${progress.value * rotationDegrees}deg`},
-      ],
-    }),
-    [progress, fallDistance, rotationDegrees],
-  );
+  const fallStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateY: progress.value * fallDistance},
+      {rotate: `${progress.value * rotationDegrees}deg`},
+    ],
+  }));
   return (
     <Animated.View
       style={[

@@ -1,7 +1,8 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {LiveRegion} from './LiveRegion';
 
 export interface FieldProps {
   label: string;
@@ -29,6 +30,13 @@ export function Field({
   className,
   children,
 }: FieldProps & {children: ReactNode}): ReactElement {
+  useEffect(() => {
+    // On Android, the live region announces the error.
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(error, {queue: true});
+    }
+  }, [error]);
+
   return (
     <View className={className}>
       {!isLabelHidden && (
@@ -38,14 +46,14 @@ export function Field({
       )}
       {children}
       {error ? (
-        <View role="alert" aria-live="polite" accessible className="mt-1.5 flex-row gap-1.5">
+        <LiveRegion role="alert" accessible className="mt-1.5 flex-row gap-1.5">
           <View className="pt-0.5">
             <Icon name="warning" size={16} color="error" isFilled />
           </View>
           <AppText tone="error" className="flex-1">
             {error}
           </AppText>
-        </View>
+        </LiveRegion>
       ) : null}
       {hint && !error ? (
         <AppText variant="caption" tone="secondary" className="mt-1.5">

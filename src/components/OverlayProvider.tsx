@@ -7,9 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
+import {View} from 'react-native';
 import type {DateTimePickerProps} from '../models/picker';
 import {type ConfirmOptions, ConfirmSheet} from './ConfirmSheet';
 import {DateTimePickerContext} from './DateTimeField';
+import {useCoveredViewProps} from './sheetStack';
 import {ToastHost} from './ToastHost';
 import {type Confirm, ConfirmContext} from './useConfirm';
 
@@ -21,6 +23,7 @@ interface OverlayProviderProps {
 /** Hosts sheets, confirmations, toasts and the date picker. */
 export function OverlayProvider({DateTimePicker, children}: OverlayProviderProps): ReactElement {
   const [confirmOptions, setConfirmOptions] = useState<ConfirmOptions | null>(null);
+  const coveredViewProps = useCoveredViewProps();
   const resolveRef = useRef<((isConfirmed: boolean) => void) | null>(null);
 
   const confirm = useCallback<Confirm>(options => {
@@ -41,7 +44,9 @@ export function OverlayProvider({DateTimePicker, children}: OverlayProviderProps
     <DateTimePickerContext value={DateTimePicker}>
       <ConfirmContext value={confirm}>
         <BottomSheetModalProvider>
-          {children}
+          <View {...coveredViewProps} className="flex-1">
+            {children}
+          </View>
           {confirmOptions && (
             <ConfirmSheet
               key={confirmOptions.title}

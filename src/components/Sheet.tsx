@@ -21,6 +21,7 @@ import {CONTENT_COLUMN, GUTTER} from '../theme/layout';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {useCoveredViewProps, useSheetId} from './sheetStack';
 
 interface SheetProps {
   isOpen: boolean;
@@ -68,6 +69,7 @@ function OpenSheet({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const coveredViewProps = useCoveredViewProps(useSheetId());
   const modalRef = useRef<BottomSheetModal>(null);
   const [swipeCount, setSwipeCount] = useState(0);
 
@@ -141,6 +143,7 @@ function OpenSheet({
       }}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          {...coveredViewProps}
           role="dialog"
           aria-modal
           aria-label={title}

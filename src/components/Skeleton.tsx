@@ -32,7 +32,7 @@ export function SkeletonGroup({children}: {children: ReactNode}): ReactElement {
   useEffect(() => {
     opacity.value = withRepeat(withTiming(0.5, {duration: PULSE_DURATION_MS}), -1, true);
   }, [opacity]);
-  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}), [opacity]);
+  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
 
   return (
     <Animated.View style={pulseStyle}>

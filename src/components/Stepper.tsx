@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {clampValue, roundToMillionths} from '../domain/decimal';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {LiveRegion} from './LiveRegion';
 
 interface StepperProps {
   /** Names the buttons: "Increase <label>" and "Decrease <label>". */
@@ -41,9 +42,11 @@ export function Stepper({
         isDisabled={value <= minimum}
         onPress={() => changeBy(-step)}
       />
-      <AppText variant="heading" aria-live="polite" className="min-w-14 text-center">
-        {valueText}
-      </AppText>
+      <LiveRegion>
+        <AppText variant="heading" className="min-w-14 text-center">
+          {valueText}
+        </AppText>
+      </LiveRegion>
       <IconButton
         icon="plus"
         variant="tonal"

@@ -15,10 +15,9 @@ export function SwitchRow({
   isDisabled = false,
   leading,
 }: ToggleRowProps & {leading?: ReactNode}): ReactElement {
-  const thumbStyle = useAnimatedStyle(
-    () => ({transform: [{translateX: withTiming(isChecked ? THUMB_TRAVEL : 0, {duration: 150})}]}),
-    [isChecked],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: withTiming(isChecked ? THUMB_TRAVEL : 0, {duration: 150})}],
+  }));
   return (
     <Pressable
       role="switch"

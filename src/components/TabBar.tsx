@@ -26,10 +26,9 @@ export function createTabIcon(name: IconName): BottomTabNavigationOptions['tabBa
 }
 
 function ActivePill({index, width}: {index: number; width: number}): ReactElement {
-  const slideStyle = useAnimatedStyle(
-    () => ({transform: [{translateX: withTiming(index * width, {duration: SLIDE_DURATION_MS})}]}),
-    [index, width],
-  );
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: withTiming(index * width, {duration: SLIDE_DURATION_MS})}],
+  }));
   return (
     <Animated.View style={[{position: 'absolute', top: 0, bottom: 0, width}, slideStyle]}>
       <View className="flex-1 rounded-full bg-primary" />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {CONTENT_COLUMN} from '../theme/layout';
@@ -57,10 +58,17 @@ const TOAST_CONFIG = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
-    />
+    // The library avoids the keyboard on iOS only, and an edge-to-edge Android window never resizes.
+    <KeyboardStickyView
+      offset={{opened: insets.bottom}}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }

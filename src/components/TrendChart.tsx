@@ -18,10 +18,15 @@ const MIN_BAR_HEIGHT = 6;
 const AXIS_SCORES = [100, 50, 0];
 const MARKER_CLASSES = {
   missed: 'h-3 w-3 rounded-full border-2 border-error',
-  away: 'mb-0.5 h-2 w-2 rotate-45 rounded-sm bg-accent',
+  away: 'mb-0.5 h-2 w-2 rounded-sm bg-accent',
   none: 'h-1 w-1 rounded-full bg-control',
 };
 const LEGEND_STATES = ['missed', 'away'] as const;
+
+function DayMarker({state}: {state: keyof typeof MARKER_CLASSES}): ReactElement {
+  // The rotation makes the square marker a diamond. The others are round.
+  return <View className={MARKER_CLASSES[state]} style={{transform: [{rotate: '45deg'}]}} />;
+}
 
 function DayColumn({day, isLast}: {day: DaySummary; isLast: boolean}): ReactElement {
   return (
@@ -33,8 +38,7 @@ function DayColumn({day, isLast}: {day: DaySummary; isLast: boolean}): ReactElem
             style={{height: Math.max(MIN_BAR_HEIGHT, ((day.score ?? 0) / 100) * PLOT_HEIGHT)}}
           />
         ) : (
-          // The rotation class defines CSS variables, which NativeWind cannot add to a mounted view.
-          <View key={day.state} className={MARKER_CLASSES[day.state]} />
+          <DayMarker state={day.state} />
         )}
       </View>
       <AppText
@@ -98,7 +102,7 @@ export function TrendChart({days, onPressDay}: TrendChartProps): ReactElement {
         <View aria-hidden className="flex-row flex-wrap gap-x-4 pl-7">
           {legendStates.map(state => (
             <View key={state} className="flex-row items-center gap-1.5">
-              <View className={MARKER_CLASSES[state]} />
+              <DayMarker state={state} />
               <AppText variant="caption" tone="secondary">
                 {t(`common.trend.${state}Legend`)}
               </AppText>

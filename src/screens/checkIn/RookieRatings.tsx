@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {IconTile} from '../../components/IconTile';
+import {LiveRegion} from '../../components/LiveRegion';
 import {WizardProgress} from '../../components/WizardProgress';
 import {type CheckInDraft, listUnratedAreas, type Rating, RATINGS} from '../../domain/checkIn';
 import {type Area, AREAS} from '../../models/records';
@@ -88,7 +89,7 @@ export function RookieRatings({draft, onRate}: RookieRatingsProps): ReactElement
   return (
     <>
       <WizardProgress step={stepIndex + 1} stepCount={AREAS.length} />
-      <View aria-live="polite" className="items-center pt-2">
+      <LiveRegion className="items-center pt-2">
         <IconTile icon={area ?? 'trophy'} color={area ?? 'yellow'} size={64} />
         <AppText variant="title" isHeading className="mt-2">
           {title}
@@ -105,7 +106,7 @@ export function RookieRatings({draft, onRate}: RookieRatingsProps): ReactElement
             className="absolute left-0 top-4"
           />
         )}
-      </View>
+      </LiveRegion>
       <View role={area ? 'radiogroup' : 'group'} aria-label={title} className="-mx-2 flex-row">
         {area
           ? RATINGS.map(rating => renderRatingButton(area, rating))

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {LiveRegion} from '../../components/LiveRegion';
 import {calculateGpa, formatGpa, type GradedCourse} from '../../domain/gpa';
 
 const GPA_KINDS = ['unweightedGpa', 'weightedGpa'] as const;
@@ -11,7 +12,7 @@ export function GpaFigures({courses}: {courses: readonly GradedCourse[]}): React
   const {t} = useTranslation();
   const gpa = calculateGpa(courses);
   return (
-    <View aria-live="polite" className="flex-row">
+    <LiveRegion className="flex-row">
       {GPA_KINDS.map((kind, index) => (
         <View
           key={kind}
@@ -26,6 +27,6 @@ export function GpaFigures({courses}: {courses: readonly GradedCourse[]}): React
           </AppText>
         </View>
       ))}
-    </View>
+    </LiveRegion>
   );
 }

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
+import {LiveRegion} from '../../components/LiveRegion';
 import {countDaysBetween} from '../../domain/calendar';
 import type {LocalDate} from '../../models/calendar';
 import type {JournalEntry} from '../../models/records';
@@ -27,9 +28,11 @@ export function WritingPrompt({type, date}: WritingPromptProps): ReactElement {
           <AppText variant="caption" tone="secondary">
             {t('journal.editor.prompt')}
           </AppText>
-          <AppText variant="reading" weight="medium" aria-live="polite">
-            {prompts[promptIndex % prompts.length]}
-          </AppText>
+          <LiveRegion>
+            <AppText variant="reading" weight="medium">
+              {prompts[promptIndex % prompts.length]}
+            </AppText>
+          </LiveRegion>
         </View>
         <IconButton
           icon="refresh"

@@ -49,14 +49,13 @@ export function BreathingAnimation({
   useEffect(followTimer, [followTimer]);
   useOnForeground(followTimer);
 
-  const squareStyle = useAnimatedStyle(
-    () => ({transform: [{scale: isStill ? 1 : getSquareScale(animatedMs.value)}]}),
-    [animatedMs, isStill],
-  );
+  const squareStyle = useAnimatedStyle(() => ({
+    transform: [{scale: isStill ? 1 : getSquareScale(animatedMs.value)}],
+  }));
   const dotStyle = useAnimatedStyle(() => {
     const {x, y, rotationDegrees} = getDotPosition(animatedMs.value, side);
     return {transform: [{rotate: `${rotationDegrees}deg`}, {translateX: x}, {translateY: y}]};
-  }, [animatedMs, side]);
+  });
 
   return (
     <View

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
+import {LiveRegion} from '../../components/LiveRegion';
 
 interface PagerStep {
   label: string;
@@ -19,9 +20,11 @@ interface PeriodPagerProps {
 export function PeriodPager({title, previous, next}: PeriodPagerProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
-      <AppText variant="heading" isHeading aria-live="polite" className="flex-1">
-        {title}
-      </AppText>
+      <LiveRegion className="flex-1">
+        <AppText variant="heading" isHeading>
+          {title}
+        </AppText>
+      </LiveRegion>
       <IconButton
         icon="chevronLeft"
         variant="tonal"

@@ -34,13 +34,14 @@ export function ScoreHero(): ReactElement {
           <WeekStrip days={days} />
         </Card>
         {/* Rotated, because the icon is an exclamation mark and would read as a warning. */}
-        <IconButton
-          icon="info"
-          color="secondary"
-          label={t('progress.hero.explain')}
-          onPress={() => navigation.navigate('DayDetail', {date: today})}
-          className="absolute right-1 top-0 rotate-180"
-        />
+        <View className="absolute right-1 top-0" style={{transform: [{rotate: '180deg'}]}}>
+          <IconButton
+            icon="info"
+            color="secondary"
+            label={t('progress.hero.explain')}
+            onPress={() => navigation.navigate('DayDetail', {date: today})}
+          />
+        </View>
       </View>
     </>
   );
