@@ -11,13 +11,25 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/content', '<rootDir>/dev', '<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/hermesGlobals.ts', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: {'\\.css$': '<rootDir>/test/emptyStylesheet.ts'},
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  projects: [
+    {...sharedConfig, displayName: 'ios'},
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+      testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+    },
+  ],
   testTimeout: 60_000,
 };

@@ -12,7 +12,7 @@ import {createTestServices, type TestServices} from './createTestServices';
 import {createAccount} from './factories';
 import {type FakeApi, type FakeRoutes, installFakeApi} from './fakeApi';
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   /** The signed-in account, an athlete by default. Null starts from whatever storage holds. */
   account?: Account | null;
   /** Records that are already on the phone and on the server. */
