@@ -2,6 +2,9 @@ import {defineConfig} from '@playwright/test';
 import {findChromium} from './e2e/support/chromium';
 import {PREVIEW_PORT, PREVIEW_URL} from './e2e/support/ports';
 
+/** Journeys use development mode, in which React reports mistakes. Production mode renders faster. */
+const PREVIEW_MODE = process.env.E2E_PREVIEW_MODE ?? 'development';
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
@@ -24,7 +27,7 @@ export default defineConfig({
     hasTouch: true,
   },
   webServer: {
-    command: `npm run dev:preview -- --port ${PREVIEW_PORT} --no-live-reload --no-web-socket-server`,
+    command: `npm run dev:preview -- --port ${PREVIEW_PORT} --mode ${PREVIEW_MODE} --no-optimization-minimize --no-live-reload --no-web-socket-server`,
     url: `${PREVIEW_URL}/main.js`,
     reuseExistingServer: !process.env.CI,
     timeout: 600_000,

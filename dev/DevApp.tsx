@@ -8,11 +8,19 @@ import {PushNotification} from './PushNotification';
 interface DevAppProps {
   baseServices: BaseServices;
   isMenuVisible?: boolean;
+  hasFakeStore?: boolean;
 }
 
 /** The app with the dev stand-ins handed in, and the dev menu over it. */
-export function DevApp({baseServices, isMenuVisible = true}: DevAppProps): ReactElement {
-  const services = useMemo(() => createDevServices(baseServices), [baseServices]);
+export function DevApp({
+  baseServices,
+  isMenuVisible = true,
+  hasFakeStore = true,
+}: DevAppProps): ReactElement {
+  const services = useMemo(
+    () => createDevServices(baseServices, {hasFakeStore}),
+    [baseServices, hasFakeStore],
+  );
   const [launchCount, setLaunchCount] = useState(0);
 
   const launchApp = useCallback(async () => {

@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import {createApiClient} from '../src/services/api/client';
+import {createServerBillingService} from '../src/services/billing';
 import type {Services} from '../src/services/interfaces';
 import {fetchClockOffset} from './devApi';
 import {createFakeBilling, type FakeBilling} from './fakes/fakeBilling';
@@ -19,7 +20,10 @@ export interface DevServices extends Services {
   devClient: AxiosInstance;
 }
 
-export function createDevServices(baseServices: BaseServices): DevServices {
+export function createDevServices(
+  baseServices: BaseServices,
+  {hasFakeStore = true} = {},
+): DevServices {
   const devClient = createApiClient({apiUrl: baseServices.apiUrl});
   const fakeBilling = createFakeBilling(baseServices.storage);
   return {
@@ -28,7 +32,7 @@ export function createDevServices(baseServices: BaseServices): DevServices {
     push: createPushRelay(baseServices, devClient),
     devClient,
     fakeBilling,
-    createBillingService: fakeBilling.createService,
+    createBillingService: hasFakeStore ? fakeBilling.createService : createServerBillingService,
   };
 }
 

@@ -24,7 +24,7 @@ async function startPreview(options: PreviewOptions): Promise<void> {
   AppRegistry.registerComponent(appName, () => DevApp);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
-    initialProps: {baseServices: services, isMenuVisible},
+    initialProps: {baseServices: services, isMenuVisible, hasFakeStore: options.hasFakeStore},
   });
 }
 

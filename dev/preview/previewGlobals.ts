@@ -6,6 +6,8 @@ import type {FakePush} from '../fakes/fakePush';
 export interface PreviewOptions {
   apiUrl?: string;
   isMenuVisible?: boolean;
+  /** False shows the paywall of a release, which has no store. */
+  hasFakeStore?: boolean;
   /** Installed on the tab's first load only, so that a reload keeps the app's own state. */
   session?: Session;
   journalSecret?: string;

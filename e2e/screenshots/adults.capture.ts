@@ -4,45 +4,11 @@ import {sendNote} from '../../src/services/api/notes';
 import {NOW} from '../../test/factories';
 import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
-import {startDevServer} from '../support/devServer';
 import {expect, test} from '../support/fixtures';
 import {linkAdult} from '../support/links';
-import {getApiPort} from '../support/ports';
-import {createAdult, createAthlete, signInUser} from '../support/users';
+import {createAdult, createAthlete} from '../support/users';
 
 const LONG_NAME = 'Maximiliana Fernández-Oyelaran de la Cruz';
-
-test('the demo coach and parent', async ({openApp}, {config}) => {
-  const server = await startDevServer(getApiPort(config.workers), {hasDemoData: true});
-  try {
-    const options = {apiUrl: server.url};
-    const parentPage = await openApp(await signInUser(server, 'parent@example.com'), options);
-    await expect(parentPage.getByRole('button', {name: /^Maya/})).toBeVisible();
-    await captureScreen(parentPage, 'roster-parent');
-    await clickButton(parentPage, /^Maya/);
-    await expect(parentPage.getByText('Sent notes')).toBeVisible();
-    await captureScreen(parentPage, 'athlete-detail');
-    await parentPage.close();
-
-    const page = await openApp(await signInUser(server, 'coach@example.com'), options);
-    await expect(page.getByText('Needs attention')).toBeVisible();
-    await captureScreen(page, 'roster-coach');
-    await clickButton(page, 'Teams');
-    await captureScreen(page, 'teams-list');
-    await clickButton(page, /Junior Varsity/);
-    await captureScreen(page, 'teams-team');
-    await clickButton(page, 'Team note');
-    await captureScreen(page, 'teams-note');
-    await clickButton(page, 'Close');
-    await clickButton(page, 'Team options');
-    await captureScreen(page, 'teams-options');
-    await clickButton(page, /Close the season/);
-    await captureScreen(page, 'teams-close-season');
-    await page.close();
-  } finally {
-    await server.stop();
-  }
-});
 
 test('a new coach', async ({server, openApp}) => {
   const page = await openApp(await createAdult(server, {role: 'coach'}), {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
+import {expireEntitlement} from '../../dev/devApi';
 import type {Course, Goal, RecordChange} from '../../src/models/records';
 import {createCourse, createGoal, NOW} from '../../test/factories';
 import {captureScreen} from '../support/captureScreen';
@@ -122,6 +123,17 @@ test('goals', async ({server, openApp}) => {
   await pressButton(page, 'Add a smaller goal');
   await page.getByRole('textbox', {name: 'Target'}).fill('0');
   await captureScreen(page, 'goals-editor');
+});
+
+test('goals without a membership', async ({server, openApp}) => {
+  const athlete = await createAthlete(server);
+  await seedRecords(athlete, createGoalRecords());
+  await expireEntitlement(athlete.client);
+  const page = await openApp(athlete);
+  await expect(page.getByText('Three wall-ball sessions')).toBeVisible();
+  await captureScreen(page, 'today-goal-read-only');
+  await page.getByRole('tab', {name: 'Goals'}).click();
+  await captureScreen(page, 'goals-read-only');
 });
 
 test('GPA', async ({server, openApp}) => {

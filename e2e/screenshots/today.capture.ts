@@ -22,6 +22,7 @@ test('check-in', async ({server, openApp}) => {
   await page.getByRole('button', {name: 'Save gratitude'}).click();
   await saveCheckIn(page);
   await expect(page.getByRole('heading', {name: 'Standard set.'})).toBeVisible();
+  await expect(page.getByText('New badge: 3-day streak')).toBeVisible();
   await captureScreen(page, 'today-complete');
 
   await page.getByRole('button', {name: 'Done', exact: true}).click();

@@ -5,8 +5,22 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const PHONE = {width: 390, height: 844};
 const SMALL_PHONE = {width: 320, height: 568};
 const MAX_HEIGHT = 3200;
-/** Long enough for a sheet or the tab bar to finish moving after a resize. */
-const SETTLE_MS = 400;
+/** Page-structure rules, which are slow and never report more than a moderate impact. */
+const DOCUMENT_RULES = ['region', 'landmark-one-main', 'page-has-heading-one', 'heading-order'];
+
+/** Waits for 6 frames without a DOM change. The limit of 40 frames ends a looping animation. */
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    let stableFrameCount = 0;
+    const observer = new MutationObserver(() => (stableFrameCount = 0));
+    observer.observe(document, {subtree: true, childList: true, attributes: true});
+    for (let frameIndex = 0; frameIndex < 40 && stableFrameCount < 6; frameIndex++) {
+      stableFrameCount++;
+      await new Promise(requestAnimationFrame);
+    }
+    observer.disconnect();
+  });
+}
 
 /** Returns how much taller the viewport must be for the visible scroll views to show everything. */
 function measureOverflow(page: Page): Promise<number> {
@@ -23,12 +37,21 @@ function measureOverflow(page: Page): Promise<number> {
   );
 }
 
-async function expectNoSeriousViolation(page: Page, name: string): Promise<void> {
-  const {violations} = await new AxeBuilder({page}).analyze();
+async function expectNoSeriousViolation(scanner: AxeBuilder, name: string): Promise<void> {
+  const {violations} = await scanner.analyze();
   const serious = violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Only colours differ between the schemes, so the dark scan checks contrast alone. */
+function createScanner(page: Page, colorScheme: 'light' | 'dark'): AxeBuilder {
+  // Legacy mode opens no second page, which only cross-origin frames need.
+  const scanner = new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']});
+  return colorScheme === 'dark'
+    ? scanner.withRules('color-contrast')
+    : scanner.disableRules(DOCUMENT_RULES);
 }
 
 /**
@@ -36,17 +59,25 @@ async function expectNoSeriousViolation(page: Page, name: string): Promise<void>
  * dark, and fails the test on a serious accessibility violation.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const {width, height} of [SMALL_PHONE, PHONE]) {
-    await page.setViewportSize({width, height});
-    await page.waitForTimeout(SETTLE_MS);
-    const fullHeight = Math.min(MAX_HEIGHT, height + (await measureOverflow(page)));
-    await page.setViewportSize({width, height: fullHeight});
-    for (const colorScheme of ['dark', 'light'] as const) {
+  // Each change of scheme renders the whole app again, so the order needs only two.
+  const variants = [
+    {size: SMALL_PHONE, colorSchemes: ['light', 'dark']},
+    {size: PHONE, colorSchemes: ['dark', 'light']},
+  ] as const;
+  for (const {size, colorSchemes} of variants) {
+    await page.setViewportSize(size);
+    await waitForStableLayout(page);
+    const height = Math.min(MAX_HEIGHT, size.height + (await measureOverflow(page)));
+    await page.setViewportSize({...size, height});
+    for (const colorScheme of colorSchemes) {
       await page.emulateMedia({colorScheme});
-      await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}-${width}-${colorScheme}.png`});
-      if (width === PHONE.width) {
-        await expectNoSeriousViolation(page, `${name} (${colorScheme})`);
+      await waitForStableLayout(page);
+      await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}-${size.width}-${colorScheme}.png`});
+      if (size === PHONE) {
+        await expectNoSeriousViolation(
+          createScanner(page, colorScheme),
+          `${name} (${colorScheme})`,
+        );
       }
     }
   }

@@ -7,7 +7,12 @@ import {getApiPort} from './ports';
 import type {TestUser} from './users';
 
 /** Opens the app as on a phone of its own, signed in as `user` or freshly installed. */
-export type OpenApp = (user?: TestUser, options?: PreviewOptions) => Promise<Page>;
+export type OpenApp = (
+  user?: TestUser,
+  options?: PreviewOptions,
+  /** Runs before the app loads, so that it can intercept the first requests. */
+  preparePage?: (page: Page) => Promise<unknown>,
+) => Promise<Page>;
 
 /** Chromium logs each refused or failed request as an error, which offline tests cause on purpose. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
@@ -15,7 +20,6 @@ const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 export const test = base.extend<{server: DevServer; openApp: OpenApp}, {workerServer: DevServer}>({
   // Each worker has its own server, because tests move the server's clock.
   workerServer: [
-     
     async ({}, provide, {parallelIndex}) => {
       const server = await startDevServer(getApiPort(parallelIndex));
       await provide(server);
@@ -33,7 +37,7 @@ export const test = base.extend<{server: DevServer; openApp: OpenApp}, {workerSe
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await provide(async (user, options) => {
+    await provide(async (user, options, preparePage) => {
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
@@ -51,6 +55,7 @@ export const test = base.extend<{server: DevServer; openApp: OpenApp}, {workerSe
         ...options,
       };
       await page.addInitScript(value => (window.previewOptions = value), previewOptions);
+      await preparePage?.(page);
       await page.goto('/');
       return page;
     });
