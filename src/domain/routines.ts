@@ -14,9 +14,13 @@ export interface RoutineDraft {
   weekdays: number[];
 }
 
+export function isNightTime(localTime: LocalTime): boolean {
+  return localTime >= NIGHT_START_TIME;
+}
+
 /** Lists both slots, starting with the one that is current at `localTime`. */
 export function listSlotsByTime(localTime: LocalTime): RoutineSlot[] {
-  return localTime < NIGHT_START_TIME ? ['morning', 'night'] : ['night', 'morning'];
+  return isNightTime(localTime) ? ['night', 'morning'] : ['morning', 'night'];
 }
 
 /** Creates or updates the item `id` from `today` on. A new or moved item goes last in its slot. */

@@ -17,10 +17,10 @@ import {RoutineCards} from '../routines/RoutineCards';
 import {DayStatusCard} from '../seasons/DayStatusCard';
 import {WeeklyReviewCard} from '../seasons/WeeklyReviewCard';
 import {TrainingCard} from '../training/TrainingCard';
-import {MorningStartCard} from './MorningStartCard';
 import {SyncStatus} from './SyncStatus';
 import {TimeZoneBanner} from './TimeZoneBanner';
 import {TodayHeader} from './TodayHeader';
+import {WithMorningStart} from './WithMorningStart';
 
 /** Each card reads its own data, so that a change in one re-renders no other. */
 export function TodayScreen(): ReactElement {
@@ -29,17 +29,18 @@ export function TodayScreen(): ReactElement {
       <TodayHeader />
       <SyncStatus />
       <TimeZoneBanner />
-      <NotificationsOffBanner isDismissible />
       <ConsentBanner />
       <LinkNotices />
       <ScoreHero />
       <UnreadNotes />
       <FinishYesterdayCard visibleWhen="missed" />
-      <WeeklyReviewCard />
-      <MorningStartCard />
-      <DailyStandard />
-      <SupportCard />
-      <RoutineCards />
+      <WithMorningStart>
+        <DailyStandard />
+        <SupportCard />
+        <NotificationsOffBanner isDismissible />
+        <WeeklyReviewCard />
+        <RoutineCards />
+      </WithMorningStart>
       <TrainingCard />
       <FuelCard />
       <DayStatusCard />

@@ -8,7 +8,8 @@ import {flushTabNavigator, renderApp, resumeApp} from '../../../test/renderApp';
 import {listDates} from '../../domain/calendar';
 import type {RecordWrite} from '../../services/api/records';
 
-const DAY_MS = 86_400_000;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 const CONTENT_ROUTES = refuseOtherRoutes({
   'GET /content': ({params}) => ({
     days: listDates(String(params.startDate), String(params.endDate)).map(createDailyContent),
@@ -60,6 +61,21 @@ describe('Morning Start', () => {
     await userEvent.press(retryButton);
 
     expect(await screen.findByText(`Verse of ${TODAY}`)).toBeOnTheScreen();
+  });
+
+  it('moves below the check-in at 17:00 and keeps a gratitude in progress', async () => {
+    const listTitles = () =>
+      screen.getAllByText(/^(Morning Start|Daily Standard)$/).map(title => title.props.children);
+    const findField = () => screen.findByLabelText('One thing I’m grateful for');
+    const {services} = await renderApp();
+    await userEvent.paste(await findField(), 'My team');
+    expect(listTitles()).toEqual(['Morning Start', 'Daily Standard']);
+
+    services.clock.offsetMs = 5 * HOUR_MS;
+    await resumeApp();
+
+    expect(listTitles()).toEqual(['Daily Standard', 'Morning Start']);
+    expect(await findField()).toHaveDisplayValue('My team');
   });
 
   it('is folded when the day’s gratitude is written', async () => {
