@@ -65,13 +65,13 @@ export function GoalScreen({route}: StaticScreenProps<{goalId: string}>): ReactE
     <View className="flex-row gap-2">
       <IconButton
         icon="edit"
-        variant="tonal"
+        variant="outline"
         label={t('goals.editor.editTitle')}
         onPress={() => runIfEntitled(() => navigation.navigate('GoalEditor', {goalId}))}
       />
       <IconButton
         icon="trash"
-        variant="tonal"
+        variant="outline"
         label={t('goals.detail.delete')}
         onPress={confirmDelete}
       />

@@ -73,7 +73,7 @@ export function CourseEditorScreen({route}: StaticScreenProps<{courseId?: string
   const deleteButton = (
     <IconButton
       icon="trash"
-      variant="tonal"
+      variant="outline"
       label={t('gpa.editor.delete')}
       onPress={removeCourse}
     />

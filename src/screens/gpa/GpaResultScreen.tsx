@@ -64,7 +64,7 @@ export function GpaResultScreen({route}: StaticScreenProps<{resultId: string}>):
           trailing={
             <IconButton
               icon="trash"
-              variant="tonal"
+              variant="outline"
               label={t('gpa.history.delete')}
               onPress={confirmDelete}
             />

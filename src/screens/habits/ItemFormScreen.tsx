@@ -60,8 +60,7 @@ export function ItemFormScreen<Values extends FieldValues, Draft>({
   const deleteButton = item && (
     <IconButton
       icon="trash"
-      variant="tonal"
-      color="error"
+      variant="outline"
       label={t('common.delete')}
       onPress={() => deleteItem(item)}
     />

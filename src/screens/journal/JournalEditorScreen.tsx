@@ -50,7 +50,12 @@ function EntryEditor(options: EntryFormOptions): ReactElement {
   }
 
   const discardButton = form.hasDraft && (
-    <IconButton icon="trash" label={t('journal.editor.discard')} onPress={discardDraft} />
+    <IconButton
+      icon="trash"
+      variant="outline"
+      label={t('journal.editor.discard')}
+      onPress={discardDraft}
+    />
   );
   return (
     <Screen

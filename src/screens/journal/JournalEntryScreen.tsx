@@ -30,6 +30,7 @@ function EntryReader({id, entry}: {id: string; entry: JournalEntry}): ReactEleme
   const deleteButton = (
     <IconButton
       icon="trash"
+      variant="outline"
       label={t('journal.entry.delete')}
       onPress={async () => (await deleteEntry()) && navigation.goBack()}
     />

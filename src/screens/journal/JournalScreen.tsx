@@ -78,6 +78,7 @@ export function JournalScreen(): ReactElement {
   const recoveryButton = (
     <IconButton
       icon="key"
+      variant="outline"
       label={t('journal.recovery.title')}
       onPress={() => navigation.navigate('RecoveryCode')}
     />

@@ -60,6 +60,7 @@ export function ScoreDial({dailyScore, caption}: ScoreDialProps): ReactElement {
   const isCompact = !isStacked && width < MIN_REGULAR_WIDTH;
   const textVariant = isCompact ? 'caption' : 'body';
   const parts = listScoreParts(dailyScore);
+  const [wholeText, tenthsText] = formatScore(dailyScore.score).split('.');
 
   return (
     <View className={clsx('items-center', isCompact ? 'gap-3' : 'gap-4', !isStacked && 'flex-row')}>
@@ -71,7 +72,14 @@ export function ScoreDial({dailyScore, caption}: ScoreDialProps): ReactElement {
           progress: points / maxPoints,
           color,
         }))}>
-        <AppText variant={isCompact ? 'title' : 'display'}>{formatScore(dailyScore.score)}</AppText>
+        <AppText variant={isCompact ? 'title' : 'display'}>
+          {wholeText}
+          {tenthsText && (
+            <AppText
+              variant={isCompact ? 'label' : 'subtitle'}
+              weight="bold">{`.${tenthsText}`}</AppText>
+          )}
+        </AppText>
         <AppText variant="caption" tone="secondary" className="-mt-1">
           {caption}
         </AppText>

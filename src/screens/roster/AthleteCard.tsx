@@ -62,7 +62,7 @@ export function AthleteCard({athlete}: {athlete: RosterAthlete}): ReactElement {
       aria-label={describeAthlete(athlete, today)}
       onPress={() => navigation.navigate('AthleteDetail', {athleteId})}>
       <View className="flex-row items-center gap-4">
-        <ScoreRing score={summary.weeklyScore} size={96}>
+        <ScoreRing score={summary.weeklyScore} size={96} strokeWidth={8}>
           <AppText variant="title">{formatScore(roundScore(summary.weeklyScore))}</AppText>
           <AppText variant="caption" tone="secondary" className="-mt-1">
             {t('roster.thisWeek')}
@@ -92,7 +92,8 @@ export function AthleteCard({athlete}: {athlete: RosterAthlete}): ReactElement {
             className="max-w-full"
           />
         )}
-        <TodayPills athlete={athlete} />
+        {/* An open alert already says that there is no check-in. */}
+        {(!alert || summary.checkedInToday) && <TodayPills athlete={athlete} />}
       </View>
       <RecentDays athlete={athlete} />
     </Card>
