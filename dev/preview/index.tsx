@@ -1,7 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {v4 as createRandomUuid} from 'uuid';
-import {name as appName} from '../../app.json';
+import appConfig from '../../app.json';
 import {DevApp} from '../DevApp';
 import {createFakePush} from '../fakes/fakePush';
 import {installSession} from '../installSession';
@@ -21,8 +21,8 @@ async function startPreview(options: PreviewOptions): Promise<void> {
     sessionStorage.hasInstalledSession = true;
   }
 
-  AppRegistry.registerComponent(appName, () => DevApp);
-  AppRegistry.runApplication(appName, {
+  AppRegistry.registerComponent(appConfig.name, () => DevApp);
+  AppRegistry.runApplication(appConfig.name, {
     rootTag: document.getElementById('root'),
     initialProps: {baseServices: services, isMenuVisible, hasFakeStore: options.hasFakeStore},
   });

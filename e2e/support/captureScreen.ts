@@ -22,19 +22,16 @@ function waitForStableLayout(page: Page): Promise<void> {
   });
 }
 
-/** Returns how much taller the viewport must be for the visible scroll views to show everything. */
+/** Returns how much taller the viewport must be for the open sheet, or else the screen, to show everything. */
 function measureOverflow(page: Page): Promise<number> {
-  return page.evaluate(() =>
-    Math.max(
-      0,
-      ...[...document.querySelectorAll('div')]
-        .filter(
-          view => view.scrollHeight > view.clientHeight && !view.closest('[aria-hidden=true]'),
-        )
-        .filter(view => getComputedStyle(view).overflowY === 'auto')
-        .map(view => view.scrollHeight - view.clientHeight),
-    ),
-  );
+  return page.evaluate(() => {
+    const dialog = document.querySelector('[role=dialog]');
+    const overflows = [...document.querySelectorAll('div')]
+      .filter(view => (dialog ? view.contains(dialog) : !view.closest('[aria-hidden=true]')))
+      .filter(view => getComputedStyle(view).overflowY === 'auto')
+      .map(view => view.scrollHeight - view.clientHeight);
+    return Math.max(0, ...overflows);
+  });
 }
 
 async function expectNoSeriousViolation(scanner: AxeBuilder, name: string): Promise<void> {
