@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {useIsNarrow} from '../theme/useScaledWidth';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
@@ -10,17 +11,22 @@ interface StatTileProps {
 
 /** A number over its label. Tiles in a `flex-row gap-2` View share its width equally. */
 export function StatTile({label, value}: StatTileProps): ReactElement {
+  const labelVariant = useIsNarrow() ? 'caption' : 'body';
   return (
     <Card spacing="none" className="flex-1">
       <View
         role="group"
         accessible
         aria-label={`${label}: ${value}`}
-        className="items-center gap-0.5 px-1.5 py-4">
+        className="items-center gap-0.5 px-1 py-4">
         <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {value}
         </AppText>
-        <AppText tone="secondary" maxFontSizeMultiplier={1.5} className="text-center">
+        <AppText
+          variant={labelVariant}
+          tone="secondary"
+          maxFontSizeMultiplier={1.5}
+          className="text-center">
           {label}
         </AppText>
       </View>

@@ -20,7 +20,7 @@ export function StreakPill({count, isInline = false}: StreakPillProps): ReactEle
       aria-label={t('common.streak', {count})}
       className={clsx(
         'flex-row items-center gap-1',
-        !isInline && 'min-h-11 rounded-full border border-card-border bg-card px-4',
+        !isInline && 'min-h-11 rounded-full border border-card-border bg-card px-3',
       )}>
       <Icon
         name="streak"

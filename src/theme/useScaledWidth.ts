@@ -5,3 +5,10 @@ export function useScaledWidth(): number {
   const {width, fontScale} = useWindowDimensions();
   return width / fontScale;
 }
+
+const MIN_REGULAR_WIDTH = 375;
+
+/** Returns true on a small phone or with large text, where text steps down one size to fit. */
+export function useIsNarrow(): boolean {
+  return useScaledWidth() < MIN_REGULAR_WIDTH;
+}

@@ -9,7 +9,11 @@ import {Pill} from '../../components/Pill';
 import {Stepper} from '../../components/Stepper';
 import {FUEL_RANGES, type FuelField} from '../../domain/fuel';
 import {FUEL_TARGETS} from '../../domain/score';
+import {useIsNarrow} from '../../theme/useScaledWidth';
 import {FUEL_STYLES} from './fuelStyles';
+
+const ICONS_PER_ROW = 4;
+const ICON_GAP = 4;
 
 interface FuelMeterProps {
   field: FuelField;
@@ -24,6 +28,7 @@ export function FuelMeter({field, amount, onChangeBy, children}: FuelMeterProps)
   const {icon, color} = FUEL_STYLES[field];
   const {max, step} = FUEL_RANGES[field];
   const target = FUEL_TARGETS[field];
+  const iconSize = useIsNarrow() ? 20 : 25;
   const name = t(`fuel.names.${field}`);
 
   return (
@@ -40,15 +45,17 @@ export function FuelMeter({field, amount, onChangeBy, children}: FuelMeterProps)
           )
         }
       />
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="min-w-20 max-w-[116px] flex-1 flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+        <View
+          className="flex-row flex-wrap gap-1"
+          style={{width: (iconSize + ICON_GAP) * ICONS_PER_ROW}}>
           {Array.from({length: target}, (_, index) => {
             const isFilled = index + 1 <= amount;
             return (
               <Icon
                 key={index}
                 name={icon}
-                size={25}
+                size={iconSize}
                 color={isFilled ? color : 'control'}
                 isFilled={isFilled}
               />

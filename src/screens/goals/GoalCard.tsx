@@ -49,7 +49,7 @@ export function GoalCard({
             <GoalHeading goal={goal} isInList />
           ) : (
             <View
-              className="min-h-11 flex-row items-center gap-3"
+              className="min-h-11 flex-row items-start gap-3"
               style={{paddingRight: isActive ? 48 : 0}}>
               {depth === 0 && <IconTile icon={goal.area} color={goal.area} />}
               <View className="flex-1">

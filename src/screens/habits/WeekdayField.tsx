@@ -40,7 +40,10 @@ export function WeekdayField<Values extends FieldValues, Output>({
 
   return (
     <Field label={t('habits.days')} hint={t('habits.daysHint')} error={fieldState.error?.message}>
-      <View role="group" aria-label={t('habits.days')} className="flex-row flex-wrap">
+      <View
+        role="group"
+        aria-label={t('habits.days')}
+        className="-mx-3 flex-row flex-wrap justify-center">
         {WEEKDAY_ROWS.map(row => (
           <View key={row.join()} className="shrink flex-row flex-wrap">
             {row.map(weekday => {

@@ -7,7 +7,7 @@ import {AppText} from '../../components/AppText';
 import {SegmentedRing} from '../../components/SegmentedRing';
 import {type DailyScore, formatScore, MAX_POINTS} from '../../domain/score';
 import type {ColorName} from '../../theme/colors';
-import {useScaledWidth} from '../../theme/useScaledWidth';
+import {useIsNarrow, useScaledWidth} from '../../theme/useScaledWidth';
 import {useTheme} from '../../theme/useTheme';
 
 interface ScorePart {
@@ -18,7 +18,6 @@ interface ScorePart {
 }
 
 const MIN_ROW_WIDTH = 300;
-const MIN_REGULAR_WIDTH = 375;
 
 function listScoreParts({checkIn, routines, training, fuel}: DailyScore): ScorePart[] {
   return [
@@ -55,9 +54,8 @@ interface ScoreDialProps {
 export function ScoreDial({dailyScore, caption}: ScoreDialProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const width = useScaledWidth();
-  const isStacked = width < MIN_ROW_WIDTH;
-  const isCompact = !isStacked && width < MIN_REGULAR_WIDTH;
+  const isStacked = useScaledWidth() < MIN_ROW_WIDTH;
+  const isCompact = useIsNarrow() && !isStacked;
   const textVariant = isCompact ? 'caption' : 'body';
   const parts = listScoreParts(dailyScore);
   const [wholeText, tenthsText] = formatScore(dailyScore.score).split('.');
