@@ -34,14 +34,20 @@ export function Banner({
 }: BannerProps): ReactElement {
   const {t} = useTranslation();
   const {backgroundClass, icon: defaultIcon, color} = TONES[tone];
+  // Only the text beside the dismiss button makes room for it.
+  const firstLineClass = onDismiss && 'pr-7';
   return (
     <LiveRegion
       role={tone === 'error' ? 'alert' : 'status'}
       className={clsx('flex-row items-start gap-3 rounded-2xl px-4 py-3', backgroundClass)}>
       <Icon name={icon ?? defaultIcon} color={color} isFilled />
       <View className="flex-1 items-start">
-        {title ? <AppText variant="label">{title}</AppText> : null}
-        <AppText>{message}</AppText>
+        {title ? (
+          <AppText variant="label" className={firstLineClass}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText className={title ? undefined : firstLineClass}>{message}</AppText>
         {action && (
           <Pressable
             role="button"
@@ -59,7 +65,7 @@ export function Banner({
           color="secondary"
           label={t('common.dismiss')}
           onPress={onDismiss}
-          className="-m-3"
+          className="absolute right-0 top-0"
         />
       )}
     </LiveRegion>

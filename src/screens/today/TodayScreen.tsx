@@ -30,8 +30,8 @@ export function TodayScreen(): ReactElement {
       <SyncStatus />
       <TimeZoneBanner />
       <ConsentBanner />
-      <LinkNotices />
       <ScoreHero />
+      <LinkNotices />
       <UnreadNotes />
       <FinishYesterdayCard visibleWhen="missed" />
       <WithMorningStart>
