@@ -11,6 +11,9 @@ let demoServer: DevServer;
 // The tests share one server, so they run in one worker.
 test.describe.configure({mode: 'default'});
 
+// The demo athletes live in this machine's time zone.
+test.use({timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone});
+
 test.beforeAll(async () => {
   const port = getApiPort(test.info().config.workers);
   demoServer = await startDevServer(port, {hasDemoData: true});
