@@ -1,13 +1,20 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {useTheme} from '../theme/useTheme';
-import {AppText} from './AppText';
+import {AppText, type TextVariant} from './AppText';
 import {Icon} from './Icon';
 
 const AVATAR_COLORS = ['lavender', 'peach', 'sky', 'mint', 'rose', 'sand'] as const;
 
 /** A letter or digit of any script, with its combining marks. */
 const INITIAL_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
+
+function getTextVariant(size: number): TextVariant {
+  if (size >= 80) {
+    return 'display';
+  }
+  return size >= 56 ? 'subtitle' : 'label';
+}
 
 type AvatarProps = {name: string; size?: number} & (
   {onPress?: undefined; label?: undefined} | {onPress: () => void; label: string}
@@ -32,7 +39,7 @@ export function Avatar({name, size = 44, onPress, label}: AvatarProps): ReactEle
       className="items-center justify-center rounded-full"
       style={{width: size, height: size, backgroundColor: colors[color]}}>
       {initials ? (
-        <AppText variant={size >= 56 ? 'subtitle' : 'label'} tone="ink" allowFontScaling={false}>
+        <AppText variant={getTextVariant(size)} tone="ink" allowFontScaling={false}>
           {initials}
         </AppText>
       ) : (

@@ -43,9 +43,9 @@ export function TodayScreen(): ReactElement {
       </WithMorningStart>
       <TrainingCard />
       <FuelCard />
+      <WeekGoalCard />
       <DayStatusCard />
       <FinishYesterdayCard visibleWhen="settled" />
-      <WeekGoalCard />
       <ConnectCard />
       <TrialBanner />
     </Screen>
