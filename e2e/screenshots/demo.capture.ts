@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {DEMO_JOURNAL_SECRET, ensureDemoJournal} from '../../dev/demoJournal';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {type DevServer, startDevServer} from '../support/devServer';
 import {expect, type OpenApp, test} from '../support/fixtures';
@@ -29,10 +30,6 @@ async function openDemo(openApp: OpenApp, email: string): Promise<Page> {
   return openApp({...user, session, journalSecret}, {apiUrl: demoServer.url});
 }
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 test('the demo athlete', async ({openApp}) => {
   const page = await openDemo(openApp, 'maya@example.com');
   await expect(page.getByText('Make my bed')).toBeVisible();
@@ -53,7 +50,7 @@ test('the demo parent', async ({openApp}) => {
   const page = await openDemo(openApp, 'parent@example.com');
   await expect(page.getByRole('button', {name: /^Maya/})).toBeVisible();
   await captureScreen(page, 'roster-parent');
-  await pressButton(page, /^Maya/);
+  await clickButton(page, /^Maya/);
   await expect(page.getByText('Sent notes')).toBeVisible();
   await captureScreen(page, 'athlete-detail');
 });
@@ -62,15 +59,15 @@ test('the demo coach', async ({openApp}) => {
   const page = await openDemo(openApp, 'coach@example.com');
   await expect(page.getByText('Needs attention')).toBeVisible();
   await captureScreen(page, 'roster-coach');
-  await pressButton(page, 'Teams');
+  await clickButton(page, 'Teams');
   await captureScreen(page, 'teams-list');
-  await pressButton(page, /Junior Varsity/);
+  await clickButton(page, /Junior Varsity/);
   await captureScreen(page, 'teams-team');
-  await pressButton(page, 'Team note');
+  await clickButton(page, 'Team note');
   await captureScreen(page, 'teams-note');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Team options');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Team options');
   await captureScreen(page, 'teams-options');
-  await pressButton(page, /Close the season/);
+  await clickButton(page, /Close the season/);
   await captureScreen(page, 'teams-close-season');
 });

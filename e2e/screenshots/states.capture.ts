@@ -1,7 +1,9 @@
+import type {Page} from '@playwright/test';
 import {setServerClock} from '../../dev/devApi';
 import type {RecordWrite} from '../../src/services/api/records';
 import {createCheckInRecords} from '../../test/checkInRecords';
 import {createDailyContent, NOW, TODAY} from '../../test/factories';
+import {clickButton} from '../support/actions';
 import {createExpiredAthlete} from '../support/billing';
 import {captureScreen} from '../support/captureScreen';
 import {completeCheckIn} from '../support/checkIn';
@@ -9,8 +11,15 @@ import {expect, test} from '../support/fixtures';
 import {createAdult, createAthlete, seedRecords} from '../support/users';
 
 const CONTENT_URL = '**/content?*';
-/** As a route handler, it leaves the request pending. */
-const holdRequest = () => {};
+
+/** Leaves requests to `url` pending. The page must not have loaded yet. */
+async function holdRequests(page: Page, url: string): Promise<void> {
+  await page.route(url, () => {});
+  // A capture can take longer than the API client's timeout.
+  await page.addInitScript(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', {configurable: true, set() {}});
+  });
+}
 
 test('a first download', async ({server, openApp}) => {
   await setServerClock(server.client, '2027-01-13T17:00:00Z');
@@ -19,8 +28,8 @@ test('a first download', async ({server, openApp}) => {
   await setServerClock(server.client, NOW);
 
   const page = await openApp(athlete, {}, async newPage => {
-    await newPage.route(CONTENT_URL, holdRequest);
-    await newPage.route('**/records/checkIns?since=0', holdRequest);
+    await holdRequests(newPage, CONTENT_URL);
+    await holdRequests(newPage, '**/records/checkIns?since=0');
   });
   await expect(page.getByText('Bringing your history')).toBeVisible();
   await captureScreen(page, 'today-downloading');
@@ -40,14 +49,14 @@ test('a rejected record', async ({server, openApp}) => {
 
 test('the paywall of a release', async ({server, openApp}) => {
   const page = await openApp(await createExpiredAthlete(server), {hasFakeStore: false});
-  await page.getByRole('button', {name: 'See plans'}).click();
+  await clickButton(page, /See plans/);
   await expect(page.getByText('Annual plan')).toBeVisible();
   await captureScreen(page, 'billing-release');
 });
 
 test('a roster that cannot load', async ({server, openApp}) => {
   const page = await openApp(await createAdult(server, {role: 'coach'}), {}, newPage =>
-    newPage.route('**/athletes', holdRequest),
+    holdRequests(newPage, '**/athletes'),
   );
   await expect(page.getByRole('button', {name: 'Settings'})).toBeVisible();
   await captureScreen(page, 'roster-loading');
