@@ -39,7 +39,11 @@ export function Banner({
   return (
     <LiveRegion
       role={tone === 'error' ? 'alert' : 'status'}
-      className={clsx('flex-row items-start gap-3 rounded-2xl px-4 py-3', backgroundClass)}>
+      className="flex-row items-start gap-3 rounded-2xl bg-card px-4 py-3">
+      {/* The card colour beneath keeps this translucent tint from mixing with the glow. */}
+      <View
+        className={clsx('absolute bottom-0 left-0 right-0 top-0 rounded-2xl', backgroundClass)}
+      />
       <Icon name={icon ?? defaultIcon} color={color} isFilled />
       <View className="flex-1 items-start">
         {title ? (

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {SegmentedRing} from '../../components/SegmentedRing';
 import {type DailyScore, formatScore, MAX_POINTS} from '../../domain/score';
@@ -72,11 +72,8 @@ export function ScoreDial({dailyScore, caption}: ScoreDialProps): ReactElement {
         }))}>
         <AppText variant={isCompact ? 'title' : 'display'}>
           {wholeText}
-          {tenthsText && (
-            <AppText
-              variant={isCompact ? 'label' : 'subtitle'}
-              weight="bold">{`.${tenthsText}`}</AppText>
-          )}
+          {/* A plain Text inherits the line height, which a nested AppText would lower. */}
+          {tenthsText && <Text style={{fontSize: isCompact ? 14 : 20}}>{`.${tenthsText}`}</Text>}
         </AppText>
         <AppText variant="caption" tone="secondary" className="-mt-1">
           {caption}
