@@ -61,7 +61,7 @@ test('a roster that cannot load', async ({server, openApp}) => {
   await expect(page.getByRole('button', {name: 'Settings'})).toBeVisible();
   await captureScreen(page, 'roster-loading');
 
-  await page.route('**/athletes', route => route.abort());
+  await page.route('**/athletes', route => route.fulfill({status: 500}));
   await page.reload();
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await captureScreen(page, 'roster-error');

@@ -7,6 +7,7 @@ import {createSyncRoutes} from '../../../test/fakeSyncRoutes';
 import {flushTabNavigator, renderApp, resumeApp} from '../../../test/renderApp';
 import {listDates} from '../../domain/calendar';
 import type {RecordWrite} from '../../services/api/records';
+import {deriveJournalKey, generateJournalSecret} from '../../services/journal/cipher';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -67,7 +68,9 @@ describe('Morning Start', () => {
     const listTitles = () =>
       screen.getAllByText(/^(Morning Start|Daily Standard)$/).map(title => title.props.children);
     const findField = () => screen.findByLabelText('One thing I’m grateful for');
-    const {services} = await renderApp();
+    const journalSecret = generateJournalSecret();
+    const profile = createProfile({journalKeyId: deriveJournalKey(journalSecret).id});
+    const {services} = await renderApp({account: createAccount({profile}), journalSecret});
     await userEvent.paste(await findField(), 'My team');
     expect(listTitles()).toEqual(['Morning Start', 'Daily Standard']);
 
