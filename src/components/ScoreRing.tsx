@@ -3,6 +3,9 @@ import {formatScore} from '../domain/score';
 import {AppText} from './AppText';
 import {SegmentedRing} from './SegmentedRing';
 
+/** Leaves room for a caption inside a large ring. */
+const MAX_STROKE_WIDTH = 8;
+
 interface ScoreRingProps {
   /** From 0 to 100, or null when there is no score. */
   score: number | null;
@@ -19,7 +22,7 @@ export function ScoreRing({score, label, size = 48, children}: ScoreRingProps): 
       segments={[{weight: 1, progress: (score ?? 0) / 100, color: 'score'}]}
       label={label}
       size={size}
-      strokeWidth={Math.round(size / 10)}>
+      strokeWidth={Math.min(MAX_STROKE_WIDTH, Math.round(size / 10))}>
       {children ?? (
         <AppText variant={size >= 72 ? 'subtitle' : 'label'}>{formatScore(score)}</AppText>
       )}

@@ -62,7 +62,7 @@ export function AthleteCard({athlete}: {athlete: RosterAthlete}): ReactElement {
       aria-label={describeAthlete(athlete, today)}
       onPress={() => navigation.navigate('AthleteDetail', {athleteId})}>
       <View className="flex-row items-center gap-4">
-        <ScoreRing score={summary.weeklyScore} size={96} strokeWidth={8}>
+        <ScoreRing score={summary.weeklyScore} size={96}>
           <AppText variant="title">{formatScore(roundScore(summary.weeklyScore))}</AppText>
           <AppText variant="caption" tone="secondary" className="-mt-1">
             {t('roster.thisWeek')}
