@@ -28,7 +28,7 @@ export function FuelMeter({field, amount, onChangeBy, children}: FuelMeterProps)
   const {icon, color} = FUEL_STYLES[field];
   const {max, step} = FUEL_RANGES[field];
   const target = FUEL_TARGETS[field];
-  const iconSize = useIsNarrow() ? 20 : 25;
+  const iconSize = useIsNarrow() ? 18 : 25;
   const name = t(`fuel.names.${field}`);
 
   return (
