@@ -27,7 +27,7 @@ export default defineConfig({
     hasTouch: true,
   },
   webServer: {
-    command: `npm run dev:preview -- --port ${PREVIEW_PORT} --mode ${PREVIEW_MODE} --no-optimization-minimize --no-live-reload --no-web-socket-server`,
+    command: `npm run dev:preview -- --port ${PREVIEW_PORT} --mode ${PREVIEW_MODE} --no-optimization-minimize --no-optimization-concatenate-modules --no-live-reload --no-web-socket-server`,
     url: `${PREVIEW_URL}/main.js`,
     reuseExistingServer: !process.env.CI,
     timeout: 600_000,
