@@ -24,7 +24,7 @@ module.exports = {
     ],
     // `void` marks a promise that is deliberately not awaited.
     'no-void': 'off',
-    // Colours and sizes that are computed at run time cannot be class names.
+    // Colors and sizes that are computed at run time cannot be class names.
     'react-native/no-inline-styles': 'off',
   },
   overrides: [

@@ -14,14 +14,14 @@ test('a check-in made offline uploads on reconnect', async ({server, openApp}) =
   await saveCheckIn(page, 4);
   await expect(page.getByRole('heading', {name: 'Standard set.'})).toBeVisible();
   await page.getByRole('button', {name: 'Done', exact: true}).click();
-  await expect(page.getByText('1 change is waiting to sync')).toBeVisible();
+  await expect(page.getByText('1 change is waiting to back up')).toBeVisible();
   expect(await fetchServerRecords(athlete, 'checkIns')).toEqual([]);
   await page.context().setOffline(false);
 
   await expect
     .poll(() => fetchServerRecords(athlete, 'checkIns'))
     .toMatchObject([{date: TODAY, physical: 4, future: 4}]);
-  await expect(page.getByText('waiting to sync')).toBeHidden();
+  await expect(page.getByText('waiting to back up')).toBeHidden();
 });
 
 test('a check-in queued before the session ended uploads after signing in', async ({

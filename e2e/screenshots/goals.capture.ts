@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import type {Page} from '@playwright/test';
 import {expireEntitlement} from '../../dev/devApi';
 import type {Course, Goal, RecordChange} from '../../src/models/records';
 import {createCourse, createGoal, NOW} from '../../test/factories';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createAthlete, seedRecords} from '../support/users';
@@ -79,25 +79,21 @@ function createGoalRecords(): RecordChange[] {
   ];
 }
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name}).click();
-}
-
 test('the Goal Finder', async ({server, openApp}) => {
   const page = await openApp(await createAthlete(server));
   await page.getByRole('tab', {name: 'Goals'}).click();
   await captureScreen(page, 'goals-empty');
-  await pressButton(page, 'Find my goal');
+  await clickButton(page, 'Find my goal');
   await captureScreen(page, 'goals-finder-area');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Earn a starting spot');
+  await clickButton(page, 'Continue');
+  await clickButton(page, /Earn a starting spot/);
   await captureScreen(page, 'goals-finder-what');
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await page.getByRole('textbox', {name: 'Why it matters'}).fill('I love this game.');
   await captureScreen(page, 'goals-finder-why');
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await captureScreen(page, 'goals-finder-deadline');
-  await pressButton(page, 'Set my goal');
+  await clickButton(page, 'Set my goal');
   await expect(page.getByRole('heading', {name: 'Break it down'})).toBeVisible();
   await captureScreen(page, 'goals-breakdown');
 });
@@ -109,18 +105,18 @@ test('goals', async ({server, openApp}) => {
   await page.getByRole('tab', {name: 'Goals'}).click();
   await expect(page.getByRole('group', {name: 'Earn a starting spot'})).toBeVisible();
   await captureScreen(page, 'goals-list');
-  await pressButton(page, 'Past goals');
+  await clickButton(page, /Past goals/);
   await captureScreen(page, 'goals-past');
-  await pressButton(page, /^Back$/);
-  await pressButton(page, /^30-day goal.*Extra shooting sessions/);
+  await clickButton(page, 'Back');
+  await clickButton(page, /^30-day goal.*Extra shooting sessions/);
   await captureScreen(page, 'goals-detail');
-  await pressButton(page, 'Update progress: Three wall-ball sessions');
+  await clickButton(page, 'Update progress: Three wall-ball sessions');
   await captureScreen(page, 'goals-progress');
-  await pressButton(page, 'Add 1');
+  await clickButton(page, 'Add 1');
   await expect(page.getByText('Goal achieved.')).toBeVisible();
   await captureScreen(page, 'goals-finished');
-  await pressButton(page, /^Done$/);
-  await pressButton(page, 'Add a smaller goal');
+  await clickButton(page, 'Done');
+  await clickButton(page, /Add a smaller goal/);
   await page.getByRole('textbox', {name: 'Target'}).fill('0');
   await captureScreen(page, 'goals-editor');
 });
@@ -140,7 +136,7 @@ test('GPA', async ({server, openApp}) => {
   const athlete = await createAthlete(server);
   const page = await openApp(athlete);
   await page.getByRole('tab', {name: 'Goals'}).click();
-  await pressButton(page, 'GPA calculator');
+  await clickButton(page, /GPA calculator/);
   await captureScreen(page, 'gpa-empty');
   const result = {termName: 'Fall semester', courses: COURSES.slice(0, 2), savedAt: NOW};
   await seedRecords(athlete, [
@@ -149,11 +145,11 @@ test('GPA', async ({server, openApp}) => {
   ]);
   await expect(page.getByText('Fall semester')).toBeVisible();
   await captureScreen(page, 'gpa-calculator');
-  await pressButton(page, 'Algebra II');
+  await clickButton(page, /Algebra II/);
   await captureScreen(page, 'gpa-course');
-  await pressButton(page, /^Back$/);
-  await pressButton(page, 'Fall semester');
+  await clickButton(page, 'Back');
+  await clickButton(page, /Fall semester/);
   await captureScreen(page, 'gpa-result');
-  await pressButton(page, 'Edit in the calculator');
+  await clickButton(page, 'Edit in the calculator');
   await captureScreen(page, 'gpa-unsaved');
 });

@@ -1,7 +1,7 @@
-import type {Page} from '@playwright/test';
 import {listDates} from '../../src/domain/calendar';
 import {createFuelLog, TODAY} from '../../test/factories';
 import {createRoutineRecords, createTrainingRecords} from '../../test/habitRecords';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createAthlete, seedRecords} from '../support/users';
@@ -10,24 +10,20 @@ const LONG_TITLE =
   'Ten minutes of hip and ankle mobility with the band before anyone else is awake';
 const GYM_DAYS = {effectiveFrom: '2027-01-01', weekdays: [1, 3, 6]};
 
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name}).click();
-}
-
 test('habits before any is added', async ({server, openApp}) => {
   const page = await openApp(await createAthlete(server));
   await expect(page.getByRole('button', {name: 'Build my routines'})).toBeVisible();
   await captureScreen(page, 'habits-today-empty');
 
-  await pressButton(page, 'Build my routines');
+  await clickButton(page, 'Build my routines');
   await captureScreen(page, 'routines-empty');
-  await pressButton(page, /^Back$/);
+  await clickButton(page, 'Back');
 
-  await pressButton(page, 'Set my standard');
+  await clickButton(page, 'Set my standard');
   await captureScreen(page, 'training-empty');
-  await pressButton(page, 'Add extra work');
+  await clickButton(page, 'Add extra work');
   await page.getByRole('textbox', {name: 'Daily target'}).fill('1,000');
-  await pressButton(page, /^Save$/);
+  await clickButton(page, 'Save');
   await captureScreen(page, 'training-form-errors');
 });
 
@@ -60,26 +56,26 @@ test('habits in use', async ({server, openApp}) => {
   await expect(page.getByText('20 of 50 min')).toBeVisible();
   await captureScreen(page, 'habits-today');
 
-  await pressButton(page, /^Log Push-ups/);
+  await clickButton(page, /^Log Push-ups/);
   await captureScreen(page, 'training-amount');
-  await pressButton(page, /^Close$/);
+  await clickButton(page, 'Close');
 
-  await pressButton(page, 'Edit morning routine');
+  await clickButton(page, 'Edit morning routine');
   await captureScreen(page, 'routines-list');
-  await pressButton(page, /^Reorder$/);
+  await clickButton(page, 'Reorder');
   await captureScreen(page, 'routines-reorder');
-  await pressButton(page, /^Make my bed/);
+  await clickButton(page, /^Make my bed/);
   await captureScreen(page, 'routines-form');
-  await pressButton(page, /^Back$/);
-  await pressButton(page, /^Back$/);
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
 
-  await pressButton(page, 'Edit training');
+  await clickButton(page, 'Edit training');
   await captureScreen(page, 'training-list');
-  await pressButton(page, /^Back$/);
+  await clickButton(page, 'Back');
 
-  await pressButton(page, 'Edit fuel');
+  await clickButton(page, 'Edit fuel');
   await captureScreen(page, 'fuel');
-  await pressButton(page, 'Enter hours');
+  await clickButton(page, 'Enter hours');
   await captureScreen(page, 'fuel-sleep');
 });
 
@@ -92,12 +88,12 @@ test('habits on a rest day after the trial', async ({server, openApp}) => {
   ]);
   await athlete.client.post('/dev/billing/expire');
   const page = await openApp(athlete);
-  await pressButton(page, 'Training, Met: rest day');
-  await pressButton(page, 'Morning routine, Nothing scheduled');
-  await pressButton(page, '1 on other days');
+  await clickButton(page, 'Training, Met: rest day');
+  await clickButton(page, 'Morning routine, Nothing scheduled');
+  await clickButton(page, /1 on other days/);
   await captureScreen(page, 'habits-today-rest');
 
-  await pressButton(page, 'Edit morning routine');
+  await clickButton(page, 'Edit morning routine');
   await expect(page.getByRole('button', {name: 'See plans'})).toBeVisible();
   await captureScreen(page, 'routines-read-only');
 });

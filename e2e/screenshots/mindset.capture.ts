@@ -1,15 +1,11 @@
-import type {Page} from '@playwright/test';
 import {setServerClock} from '../../dev/devApi';
 import {generateJournalSecret} from '../../src/services/journal/cipher';
 import {createCheckIn} from '../../test/factories';
 import {createEntryChange} from '../../test/journalEntries';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createAthlete, seedRecords} from '../support/users';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name}).click();
-}
 
 test('mindset', async ({server, openApp}) => {
   const athlete = await createAthlete(server);
@@ -26,26 +22,26 @@ test('mindset', async ({server, openApp}) => {
   await captureScreen(page, 'mindset-support-card');
 
   await page.getByRole('tab', {name: 'Mindset'}).click();
-  await pressButton(page, 'Start breathing');
+  await clickButton(page, 'Start breathing');
   await captureScreen(page, 'mindset-breathing');
   await page.clock.setSystemTime(Date.now() + 180_000);
   await expect(page.getByText('Steady.')).toBeVisible();
   await captureScreen(page, 'mindset-breathing-done');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
   await captureScreen(page, 'mindset-home');
 
   await page.getByRole('radio', {name: 'Setbacks'}).click();
-  await pressButton(page, /^After hard words/);
-  await pressButton(page, 'Pause');
+  await clickButton(page, /^After hard words/);
+  await clickButton(page, 'Pause');
   for (let skipCount = 0; skipCount < 5; skipCount++) {
-    await pressButton(page, 'Skip step');
+    await clickButton(page, 'Skip step');
   }
   await captureScreen(page, 'mindset-session');
-  await pressButton(page, 'Skip step');
+  await clickButton(page, 'Skip step');
   await captureScreen(page, 'mindset-session-done');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Done');
 
-  await pressButton(page, /^Need to talk/);
+  await clickButton(page, /^Need to talk/);
   await captureScreen(page, 'mindset-support');
 });
 
@@ -54,16 +50,16 @@ test('journal', async ({server, openApp}) => {
   const secret = athlete.journalSecret!;
   const page = await openApp(athlete);
   await page.getByRole('tab', {name: 'Mindset'}).click();
-  await pressButton(page, /^Journal/);
+  await clickButton(page, /^Journal/);
   await expect(page.getByText('Your first page is waiting')).toBeVisible();
   await captureScreen(page, 'journal-empty');
 
-  await pressButton(page, 'New Daily Download');
+  await clickButton(page, 'New Daily Download');
   await page
     .getByRole('textbox', {name: /^Your entry/})
     .fill('Rough first half. I kept rushing and got in my own head about it.\n\n'.repeat(3));
   await captureScreen(page, 'journal-editor');
-  await pressButton(page, 'Save entry');
+  await clickButton(page, 'Save entry');
 
   await seedRecords(athlete, [
     createEntryChange(secret, 'Pancakes after the early session.', {type: 'gratitude'}),
@@ -72,10 +68,10 @@ test('journal', async ({server, openApp}) => {
   ]);
   await expect(page.getByText('Locked entry')).toBeVisible();
   await captureScreen(page, 'journal-list');
-  await pressButton(page, /Rough first half/);
+  await clickButton(page, /Rough first half/);
   await captureScreen(page, 'journal-entry');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Show my code');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Show my code');
   await captureScreen(page, 'journal-recovery-code');
 });
 
@@ -85,10 +81,10 @@ test('locked journal without an entitlement', async ({server, openApp}) => {
   const page = await openApp({...athlete, journalSecret: undefined});
   await page.getByRole('tab', {name: 'Mindset'}).click();
   await captureScreen(page, 'mindset-read-only');
-  await pressButton(page, /^Journal/);
+  await clickButton(page, /^Journal/);
   await captureScreen(page, 'journal-locked');
-  await pressButton(page, 'Enter recovery code');
+  await clickButton(page, 'Enter recovery code');
   await page.getByRole('textbox', {name: 'Recovery code'}).fill('Y7Z-F07-AYX-N51');
-  await pressButton(page, 'Unlock');
+  await clickButton(page, 'Unlock');
   await captureScreen(page, 'journal-unlock');
 });

@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {setServerClock} from '../../dev/devApi';
 import {addDaysToDate, listDates} from '../../src/domain/calendar';
 import type {RecordChange} from '../../src/models/records';
@@ -7,6 +6,7 @@ import {createCheckInRecords} from '../../test/checkInRecords';
 import {createGoal, NOW, TODAY} from '../../test/factories';
 import {createRoutineRecords, createTrainingRecords} from '../../test/habitRecords';
 import {createSchedule} from '../../test/scoringRecords';
+import {clickButton} from '../support/actions';
 import {captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {createAthlete, seedRecords} from '../support/users';
@@ -64,10 +64,6 @@ function createHistory(): RecordChange[] {
   ];
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name}).last().click();
-}
-
 test('progress with history', async ({server, openApp}) => {
   await setServerClock(server.client, `${START_DATE}T17:00:00Z`);
   const athlete = await createAthlete(server);
@@ -77,21 +73,21 @@ test('progress with history', async ({server, openApp}) => {
 
   await expect(page.getByText('Week in review')).toBeVisible();
   await captureScreen(page, 'seasons-monday');
-  await pressButton(page, 'See your review');
+  await clickButton(page, /See your review/);
   await captureScreen(page, 'seasons-review');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Open Progress');
+  await clickButton(page, 'Back');
+  await clickButton(page, /Open Progress/);
   await captureScreen(page, 'progress-history');
-  await pressButton(page, /^Saturday, January 9/);
+  await clickButton(page, /^Saturday, January 9/);
   await captureScreen(page, 'progress-day');
 });
 
 test('progress of a new athlete', async ({server, openApp}) => {
   const page = await openApp(await createAthlete(server));
 
-  await pressButton(page, 'Open Progress');
+  await clickButton(page, /Open Progress/);
   await captureScreen(page, 'progress-empty');
-  await pressButton(page, /^Time away/);
+  await clickButton(page, /^Time away/);
   await captureScreen(page, 'seasons-away-empty');
 });
 
@@ -111,12 +107,12 @@ test('time away', async ({server, openApp}) => {
 
   await page.getByRole('checkbox', {name: 'Travel day'}).click();
   await captureScreen(page, 'seasons-away-today');
-  await pressButton(page, 'Manage time away');
+  await clickButton(page, 'Manage time away');
   await captureScreen(page, 'seasons-away-list');
-  await pressButton(page, 'Plan time away');
-  await pressButton(page, /^Last day/);
+  await clickButton(page, 'Plan time away');
+  await clickButton(page, /^Last day/);
   await page.getByLabel('Pick Last day').fill('2027-03-01');
-  await pressButton(page, 'OK');
+  await clickButton(page, 'OK');
   await captureScreen(page, 'seasons-away-error');
 });
 

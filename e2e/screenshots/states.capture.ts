@@ -43,7 +43,7 @@ test('a rejected record', async ({server, openApp}) => {
     return route.continue({postData: {records: invalidRecords}});
   });
   await completeCheckIn(page);
-  await expect(page.getByRole('button', {name: 'Retry sync'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Retry backup'})).toBeVisible();
   await captureScreen(page, 'today-rejected');
 });
 

@@ -42,7 +42,7 @@ async function expectNoSeriousViolation(scanner: AxeBuilder, name: string): Prom
   expect.soft(serious, `accessibility of ${name}`).toEqual([]);
 }
 
-/** Only colours differ between the schemes, so the dark scan checks contrast alone. */
+/** Only colors differ between the schemes, so the dark scan checks contrast alone. */
 function createScanner(page: Page, colorScheme: 'light' | 'dark'): AxeBuilder {
   // Legacy mode opens no second page, which only cross-origin frames need.
   const scanner = new AxeBuilder({page}).setLegacyMode().options({resultTypes: ['violations']});

@@ -26,7 +26,7 @@ export function getInitials(name: string): string {
   return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
 }
 
-/** Initials on a colour derived from `name`. With `onPress` it is a button named `label`. */
+/** Initials on a color derived from `name`. With `onPress` it is a button named `label`. */
 export function Avatar({name, size = 44, onPress, label}: AvatarProps): ReactElement {
   const {colors} = useTheme();
   const initials = getInitials(name);

@@ -40,7 +40,7 @@ export function Banner({
     <LiveRegion
       role={tone === 'error' ? 'alert' : 'status'}
       className="flex-row items-start gap-3 rounded-2xl bg-card px-4 py-3">
-      {/* The card colour beneath keeps this translucent tint from mixing with the glow. */}
+      {/* The card color beneath keeps this translucent tint from mixing with the glow. */}
       <View
         className={clsx('absolute bottom-0 left-0 right-0 top-0 rounded-2xl', backgroundClass)}
       />

@@ -16,7 +16,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** A grey block in the shape of content that is loading. Put blocks in a SkeletonGroup. */
+/** A gray block in the shape of content that is loading. Put blocks in a SkeletonGroup. */
 export function Skeleton({
   height = 16,
   width = '100%',

@@ -137,7 +137,7 @@ it('reports a rejected record until a retry succeeds', async () => {
   await screen.findByText(/1 change couldn’t be backed up/);
   Object.assign(api.routes, createSyncRoutes());
 
-  await userEvent.press(screen.getByRole('button', {name: 'Retry sync'}));
+  await userEvent.press(screen.getByRole('button', {name: 'Retry backup'}));
 
   await waitFor(() => expect(screen.queryByText(/couldn’t be backed up/)).toBeNull());
 });
