@@ -1,5 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {createRoutineRecords} from '../test/habitRecords';
+import {clickButton} from './support/actions';
 import {completeCheckIn} from './support/checkIn';
 import {expect, test} from './support/fixtures';
 import {createAthlete, fetchServerRecords, seedRecords, type TestUser} from './support/users';
@@ -31,11 +32,14 @@ async function getCenter(locator: Locator) {
 /** Picks the first row up, and waits until the list has answered by dimming the second. */
 async function startDrag(page: Page) {
   const handles = page.getByTestId('drag-handle');
-  await handles.first().hover();
-  await page.mouse.down();
-  await expect(
-    page.locator('[style*="opacity: 0.5"]').filter({has: handles}).first(),
-  ).toBeVisible();
+  const dimmedRow = page.locator('[style*="opacity: 0.5"]').filter({has: handles}).first();
+  // The list ignores a press until it has measured its rows, some frames after it appears.
+  await expect(async () => {
+    await page.mouse.up();
+    await handles.first().hover();
+    await page.mouse.down();
+    await expect(dimmedRow).toBeVisible({timeout: 5_000});
+  }).toPass({timeout: 30_000});
   return getCenter(handles.first());
 }
 
@@ -47,39 +51,39 @@ test(
     const page = await openApp(await createAthlete(server));
     await completeCheckIn(page, 5);
 
-    await getButton(page, 'Build my routines').click();
-    await getButton(page, 'Add Make my bed').click();
-    await getButton(page, 'Add Drink a glass of water').click();
+    await clickButton(page, 'Build my routines');
+    await clickButton(page, 'Add Make my bed');
+    await clickButton(page, 'Add Drink a glass of water');
     await page.getByRole('radio', {name: 'Night'}).click();
-    await getButton(page, 'Add Pray or reflect').click();
-    await getButton(page, 'Add a habit').click();
+    await clickButton(page, 'Add Pray or reflect');
+    await clickButton(page, 'Add a habit');
     await page.getByRole('textbox', {name: 'Habit'}).fill('Read a chapter');
-    await getButton(page, 'Save').click();
+    await clickButton(page, 'Save');
     await expect(page.getByText('4 of 40 habits')).toBeVisible();
-    await getButton(page, 'Back').click();
+    await clickButton(page, 'Back');
     await page.getByRole('checkbox', {name: 'Make my bed'}).click();
     await page.getByRole('checkbox', {name: 'Read a chapter'}).click();
 
-    await getButton(page, 'Set my standard').click();
-    await getButton(page, 'Add Weak-foot passes').click();
-    await getButton(page, 'Back').click();
-    await getButton(page, /^Log Weak-foot passes/).click();
+    await clickButton(page, 'Set my standard');
+    await clickButton(page, 'Add Weak-foot passes');
+    await clickButton(page, 'Back');
+    await clickButton(page, /^Log Weak-foot passes/);
     await page.getByRole('textbox', {name: 'Total so far'}).fill('40');
-    await getButton(page, 'Save').click();
-    await getButton(page, 'Add 10 reps to Weak-foot passes').click();
+    await clickButton(page, 'Save');
+    await clickButton(page, 'Add 10 reps to Weak-foot passes');
 
-    await getButton(page, 'Edit fuel').click();
+    await clickButton(page, 'Edit fuel');
     for (const [name, count] of [
       ['Water', 8],
       ['Meals', 3],
     ] as const) {
       for (let index = 0; index < count; index += 1) {
-        await getButton(page, `Increase ${name}`).click();
+        await clickButton(page, `Increase ${name}`);
       }
     }
-    await getButton(page, 'Enter hours').click();
-    await getButton(page, '8 h').click();
-    await getButton(page, 'Back').click();
+    await clickButton(page, 'Enter hours');
+    await clickButton(page, '8 h');
+    await clickButton(page, 'Back');
 
     await expect(getButton(page, /^Today’s score: 87\.5 out of 100/)).toBeVisible();
   },
@@ -89,7 +93,7 @@ test('dragging a habit reorders the routine', async ({server, openApp}) => {
   const athlete = await createAthlete(server);
   await seedHabits(athlete, ['Stretch', 'Read', 'Pray']);
   const page = await openApp(athlete);
-  await getButton(page, 'Edit morning routine').click();
+  await clickButton(page, 'Edit morning routine');
 
   const {x} = await startDrag(page);
   const lastRow = await getCenter(getButton(page, /^Pray/));
@@ -100,7 +104,7 @@ test('dragging a habit reorders the routine', async ({server, openApp}) => {
   await page.mouse.up();
 
   await expect.poll(() => fetchOrderedTitles(athlete)).toEqual(['Read', 'Pray', 'Stretch']);
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await expect(page.getByRole('group', {name: 'Morning routine'}).getByRole('checkbox')).toHaveText(
     ['Read', 'Pray', 'Stretch'],
   );
@@ -112,7 +116,7 @@ test('dragging a habit to the edge scrolls a long routine', async ({server, open
   await seedHabits(athlete, titles);
   const page = await openApp(athlete);
   await expect(page.getByRole('checkbox', {name: 'Habit 14'})).toBeAttached();
-  await getButton(page, 'Edit morning routine').click();
+  await clickButton(page, 'Edit morning routine');
   await expect(getButton(page, /^Habit 14/)).not.toBeInViewport();
 
   const {x} = await startDrag(page);
