@@ -20,6 +20,12 @@ function listHostAncestors({parent}: ReactTestInstance): ReactTestInstance[] {
   return parent ? [parent].filter(isHost).concat(listHostAncestors(parent)) : [];
 }
 
+/** A nested Text inherits the style of each Text around it. */
+function getTextStyle(element: ReactTestInstance): TextStyle {
+  const outerTexts = listHostAncestors(element).filter(isText).reverse();
+  return Object.assign({}, ...[...outerTexts, element].map(getStyle));
+}
+
 function getText(node: ReactTestInstance | string): string {
   return typeof node === 'string' ? node : node.children.map(getText).join('');
 }
@@ -36,13 +42,13 @@ const DEFECT_CHECKS: Record<string, (element: ReactTestInstance, colors: Colors)
   'has a string outside Text': element =>
     !isText(element) && element.children.some(child => typeof child === 'string'),
   'has no Poppins font': element =>
-    isText(element) && !getStyle(element).fontFamily?.startsWith('Poppins-'),
-  'has no colour of the current scheme': (element, colors) =>
-    isText(element) && !Object.values(colors).includes(String(getStyle(element).color)),
+    isText(element) && !getTextStyle(element).fontFamily?.startsWith('Poppins-'),
+  'has no color of the current scheme': (element, colors) =>
+    isText(element) && !Object.values(colors).includes(String(getTextStyle(element).color)),
   'is a control inside an accessible element, where VoiceOver cannot reach it': element =>
     Boolean(element.props.onClick && element.props.accessible) &&
     listHostAncestors(element).some(ancestor => ancestor.props.accessible),
-  'is a labelled graphic without `accessible`, which VoiceOver skips': ({props}) =>
+  'is a labeled graphic without `accessible`, which VoiceOver skips': ({props}) =>
     ['img', 'progressbar'].includes(props.role) && !props.accessible,
   'has aria-live but is no LiveRegion, so Android ignores it': ({props}) =>
     'aria-live' in props && props.collapsable !== false,

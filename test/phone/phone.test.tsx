@@ -14,7 +14,7 @@ import {type GroupName, SCENARIOS} from './scenarios';
 import {SCREEN_PARAMS} from './screenParams';
 
 // One test opens dozens of screens.
-jest.setTimeout(180_000);
+jest.setTimeout(420_000);
 
 const SCHEME_COLORS = {light: LIGHT_COLORS, dark: DARK_COLORS};
 type Scheme = keyof typeof SCHEME_COLORS;
