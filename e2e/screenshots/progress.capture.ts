@@ -78,7 +78,7 @@ test('progress with history', async ({server, openApp}) => {
   await clickButton(page, 'Back');
   await clickButton(page, /Open Progress/);
   await captureScreen(page, 'progress-history');
-  await clickButton(page, /^Saturday, January 9/);
+  await clickButton(page, /^Saturday, January 9.*Game day/);
   await captureScreen(page, 'progress-day');
 });
 
