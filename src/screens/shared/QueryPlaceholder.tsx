@@ -1,5 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useState} from 'react';
 import {ErrorState} from '../../components/ErrorState';
 import {SkeletonGroup} from '../../components/Skeleton';
 import {getErrorMessage} from '../../hooks/errors/getErrorMessage';
@@ -19,12 +19,17 @@ export function QueryPlaceholder({
   isCompact,
 }: QueryPlaceholderProps): ReactElement {
   const isOnline = useIsOnline();
-  if (!query.error) {
+  // A refetch clears `query.error`. Keeping it stops each retry from flashing the skeleton.
+  const [lastError, setLastError] = useState(query.error);
+  if (query.error && query.error !== lastError) {
+    setLastError(query.error);
+  }
+  if (!lastError) {
     return <SkeletonGroup>{children}</SkeletonGroup>;
   }
   return (
     <ErrorState
-      message={getErrorMessage(query.error)}
+      message={getErrorMessage(lastError)}
       isOffline={!isOnline}
       isCompact={isCompact}
       isRetrying={query.isFetching}
